@@ -1,0 +1,43 @@
+import type { ReactElement, Ref } from 'react';
+import { RefreshControl, ScrollView, type ScrollViewProps, StyleSheet } from 'react-native';
+
+import { colors, spacing } from '@/theme';
+
+interface ScrollContentProps extends ScrollViewProps {
+  /** Enables pull to refresh. */
+  onRefresh?: () => void;
+  isRefreshing?: boolean;
+  ref?: Ref<ScrollView>;
+}
+
+/** Scrolls its children inside the page gutter, stacked with a gap. */
+export function ScrollContent({
+  onRefresh,
+  isRefreshing = false,
+  contentContainerStyle,
+  ...scrollViewProps
+}: ScrollContentProps): ReactElement {
+  return (
+    <ScrollView
+      keyboardShouldPersistTaps="handled"
+      indicatorStyle="white"
+      contentContainerStyle={[styles.content, contentContainerStyle]}
+      refreshControl={
+        onRefresh && (
+          <RefreshControl
+            refreshing={isRefreshing}
+            onRefresh={onRefresh}
+            tintColor={colors.accent}
+            colors={[colors.accent]}
+            progressBackgroundColor={colors.card}
+          />
+        )
+      }
+      {...scrollViewProps}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { flexGrow: 1, gap: spacing.md, padding: spacing.gutter },
+});

@@ -1,0 +1,46 @@
+import { DarkTheme, type Theme } from '@react-navigation/native';
+import { configureFonts, MD3DarkTheme, type MD3Theme } from 'react-native-paper';
+
+import { colors } from './colors';
+import { fontFamilies } from './typography';
+
+export const paperTheme: MD3Theme = {
+  ...MD3DarkTheme,
+  fonts: configureFonts({ config: { fontFamily: fontFamilies.regular, letterSpacing: 0 } }),
+  colors: {
+    ...MD3DarkTheme.colors,
+    primary: colors.accent,
+    onPrimary: colors.onAccent,
+    primaryContainer: colors.accentSurface,
+    onPrimaryContainer: colors.accentText,
+    background: colors.background,
+    onBackground: colors.text,
+    surface: colors.card,
+    onSurface: colors.text,
+    surfaceVariant: colors.inset,
+    onSurfaceVariant: colors.textSecondary,
+    outline: colors.outline,
+    outlineVariant: colors.divider,
+    error: colors.danger,
+    backdrop: colors.backdrop,
+  },
+};
+
+export const navigationTheme: Theme = {
+  dark: true,
+  colors: {
+    ...DarkTheme.colors,
+    primary: colors.accent,
+    background: colors.background,
+    card: colors.background,
+    text: colors.text,
+    border: colors.divider,
+    notification: colors.danger,
+  },
+  fonts: {
+    regular: { ...DarkTheme.fonts.regular, fontFamily: fontFamilies.regular },
+    medium: { ...DarkTheme.fonts.regular, fontFamily: fontFamilies.medium },
+    bold: { ...DarkTheme.fonts.regular, fontFamily: fontFamilies.semiBold },
+    heavy: { ...DarkTheme.fonts.regular, fontFamily: fontFamilies.semiBold },
+  },
+};
