@@ -1,0 +1,91 @@
+import type { Component } from '../scans/scans.schemas.js';
+import { evaluateCondition, getEquipment } from './equipment.js';
+import type { GuideInput, ScannedPart } from './guides.types.js';
+import { PROCEDURES } from './procedures/index.js';
+import type { Procedure, ProcedureId } from './procedures/procedure.types.js';
+
+/** In each list, the first procedure that fits the bike is the default. */
+interface ProcedureCandidates {
+  maintenance: ProcedureId[];
+  replacement: ProcedureId[];
+}
+
+const BRAKE_CANDIDATES: ProcedureCandidates = {
+  maintenance: ['service_brake'],
+  replacement: ['replace_disc_pads', 'replace_rim_pads', 'replace_rotor'],
+};
+const ROTOR_CANDIDATES: ProcedureCandidates = {
+  maintenance: ['service_brake'],
+  replacement: ['replace_rotor', 'replace_disc_pads'],
+};
+const TIRE_CANDIDATES: ProcedureCandidates = {
+  maintenance: ['inspect_tire'],
+  replacement: ['replace_tire'],
+};
+
+const CANDIDATES_BY_COMPONENT: Record<Component, ProcedureCandidates> = {
+  chain: { maintenance: ['clean_chain', 'inspect_belt'], replacement: ['replace_chain'] },
+  cassette: { maintenance: ['clean_cassette', 'inspect_belt'], replacement: ['replace_cassette'] },
+  brake_pads: BRAKE_CANDIDATES,
+  brakes: BRAKE_CANDIDATES,
+  rotor_front: ROTOR_CANDIDATES,
+  rotor_rear: ROTOR_CANDIDATES,
+  tire_front: TIRE_CANDIDATES,
+  tire_rear: TIRE_CANDIDATES,
+  drivetrain: {
+    maintenance: ['trace_drivetrain_click', 'clean_chain', 'clean_cassette', 'inspect_belt'],
+    // A sound does not show which part is worn, so the default is still to trace it.
+    replacement: ['trace_drivetrain_click', 'replace_chain', 'replace_cassette'],
+  },
+  motor: { maintenance: ['check_motor', 'damaged_battery'], replacement: [] },
+  other: {
+    maintenance: [
+      'general_inspection',
+      'check_motor',
+      'damaged_battery',
+      'trace_drivetrain_click',
+      'service_brake',
+    ],
+    replacement: [],
+  },
+};
+
+const BATTERY_DAMAGE_PATTERN =
+  /swollen|swell|bulg|leak|smok|hiss|scorch|burn|melt|crack|damage|overheat/i;
+
+function filterProcedures(procedureIds: ProcedureId[], part: ScannedPart): Procedure[] {
+  const equipment = getEquipment(part);
+  return [...new Set(procedureIds)]
+    .map((procedureId) => PROCEDURES[procedureId])
+    .filter((procedure) => evaluateCondition(equipment, procedure.appliesTo) !== 'unmet');
+}
+
+/** The procedures that the diagnosis model may select for this component and bike. Never empty. */
+export function listApplicableProcedures(part: ScannedPart): Procedure[] {
+  const { maintenance, replacement } = CANDIDATES_BY_COMPONENT[part.component];
+  return filterProcedures([...maintenance, ...replacement], part);
+}
+
+function hasBatteryDamage({ wearLevel, safetyRisk, issues }: GuideInput): boolean {
+  if (wearLevel !== 'danger' && safetyRisk !== 'unsafe') return false;
+  return issues.some(({ title }) => /batter/i.test(title) && BATTERY_DAMAGE_PATTERN.test(title));
+}
+
+function needsReplacement({ wearLevel, safetyRisk, actionItems }: GuideInput): boolean {
+  return (
+    wearLevel === 'danger' ||
+    safetyRisk === 'unsafe' ||
+    actionItems.some(({ urgency }) => urgency === 'replace_now')
+  );
+}
+
+/** The model's selection where it fits the component and bike, else the default for the result. */
+export function selectProcedure(input: GuideInput): Procedure {
+  const modelSelection = listApplicableProcedures(input).find(({ id }) => id === input.procedureId);
+  if (modelSelection) return modelSelection;
+  if (hasBatteryDamage(input)) return PROCEDURES.damaged_battery;
+
+  const { maintenance, replacement } = CANDIDATES_BY_COMPONENT[input.component];
+  const defaultIds = needsReplacement(input) ? [...replacement, ...maintenance] : maintenance;
+  return filterProcedures(defaultIds, input)[0] ?? PROCEDURES.general_inspection;
+}
