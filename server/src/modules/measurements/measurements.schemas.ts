@@ -14,3 +14,4 @@ export const measurementInputSchema = scanIdentitySchema
   });
 
 export type MeasurementInput = z.infer<typeof measurementInputSchema>;
+export type MeasuredComponent = MeasurementInput['component'];
