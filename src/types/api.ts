@@ -1,0 +1,31 @@
+import type { components } from './api.generated';
+
+type Schemas = components['schemas'];
+
+export type AcousticFeatures = Schemas['AcousticFeatures'];
+export type ActionItem = Schemas['ActionItem'];
+export type ApiError = Schemas['ApiError'];
+export type AuthResponse = Schemas['AuthResponse'];
+export type Bike = Schemas['Bike'];
+export type BikeInput = Schemas['BikeInput'];
+export type Component = Schemas['Component'];
+export type Confidence = Schemas['Confidence'];
+export type Difficulty = Schemas['Difficulty'];
+export type ErrorCode = Schemas['ErrorCode'];
+export type Guide = Schemas['Guide'];
+export type GuideStep = Schemas['GuideStep'];
+export type Issue = Schemas['Issue'];
+export type LinkAuthResponse = Schemas['LinkAuthResponse'];
+export type MeasurementInput = Schemas['MeasurementInput'];
+export type NoiseCondition = Schemas['NoiseCondition'];
+export type SafetyRisk = Schemas['SafetyRisk'];
+export type Scan = Schemas['Scan'];
+export type ScanKind = Schemas['ScanKind'];
+export type ScanPage = Schemas['ScanPage'];
+export type ScanSummary = Schemas['ScanSummary'];
+export type ServiceAction = Schemas['ServiceAction'];
+export type ServiceRecord = Schemas['ServiceRecord'];
+export type Urgency = Schemas['Urgency'];
+export type User = Schemas['User'];
+export type WearLevel = Schemas['WearLevel'];
+export type WheelPosition = Schemas['WheelPosition'];

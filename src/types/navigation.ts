@@ -1,0 +1,42 @@
+import type { NavigatorScreenParams } from '@react-navigation/native';
+import type { NativeStackScreenProps } from '@react-navigation/native-stack';
+import type { PartId } from './part';
+
+export type PaywallReason = 'quota' | 'sound' | 'forecast' | 'report' | 'upgrade';
+
+export type TabParamList = {
+  Home: undefined;
+  History: undefined;
+  Settings: undefined;
+};
+
+export type RootStackParamList = {
+  SignIn: undefined;
+  SignUp: undefined;
+
+  Main: NavigatorScreenParams<TabParamList> | undefined;
+  BikeForm: { bikeId?: string };
+
+  PhotoScan: { bikeId: string; partId?: PartId };
+
+  SoundScan: { bikeId: string; partId?: PartId };
+
+  Measurement: { bikeId: string; partId?: PartId };
+
+  /** Shows the progress, the failure or the Result, whichever the scan has reached. */
+  Scan: { scanId: string };
+
+  Guide: { scanId: string };
+  ServiceRecordForm: { bikeId: string; partId: PartId; scanId?: string };
+
+  Paywall: { reason: PaywallReason };
+
+  BatterySafety: undefined;
+};
+
+export type RootScreenProps<RouteName extends keyof RootStackParamList> = NativeStackScreenProps<
+  RootStackParamList,
+  RouteName
+>;
+
+export type RootNavigation = RootScreenProps<keyof RootStackParamList>['navigation'];
