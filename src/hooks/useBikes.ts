@@ -1,0 +1,86 @@
+import {
+  useMutation,
+  useQuery,
+  type UseMutationResult,
+  type UseQueryResult,
+} from '@tanstack/react-query';
+import { createBike, deleteBike, updateBike } from '@/api/bikes';
+import { removeUnsyncedChanges } from '@/stores/unsyncedChangesStore';
+import {
+  removeCachedScans,
+  updateCachedList,
+  updateCachedServiceRecords,
+} from '@/sync/cacheUpdates';
+import { createAccountQueries, queryKeys } from '@/sync/queries';
+import { discardQueuedScans } from '@/sync/scanQueue';
+import type { Bike, BikeInput } from '@/types/api';
+import { ignoreNotFound } from '@/utils/errors';
+import { useActiveSession } from './useActiveSession';
+import { usePreferences } from './usePreferences';
+
+export function useBikes(): UseQueryResult<Bike[]> {
+  return useQuery(createAccountQueries(useActiveSession().http).bikes);
+}
+
+export function useBike(bikeId: string | undefined): Bike | undefined {
+  return useBikes().data?.find(({ id }) => id === bikeId);
+}
+
+/** The bike that the rider selected, or the oldest one when that bike is gone. */
+export function useActiveBike(): Bike | undefined {
+  const [{ activeBikeId }] = usePreferences();
+  const bikes = useBikes().data;
+  return bikes?.find(({ id }) => id === activeBikeId) ?? bikes?.[0];
+}
+
+/** The new bike becomes the active one. */
+export function useCreateBike(): UseMutationResult<Bike, Error, BikeInput> {
+  const { http, queryClient } = useActiveSession();
+  const [, updatePreferences] = usePreferences();
+  return useMutation({
+    mutationFn: (input) => createBike(http, input),
+    onSuccess: async (bike) => {
+      await updateCachedList<Bike>(queryClient, queryKeys.bikes, (bikes) => [
+        ...bikes.filter(({ id }) => id !== bike.id),
+        bike,
+      ]);
+      updatePreferences({ activeBikeId: bike.id });
+    },
+  });
+}
+
+export function useUpdateBike(bikeId: string): UseMutationResult<Bike, Error, BikeInput> {
+  const { http, queryClient } = useActiveSession();
+  return useMutation({
+    mutationFn: (input) => updateBike(http, bikeId, input),
+    onSuccess: (updatedBike) =>
+      updateCachedList<Bike>(queryClient, queryKeys.bikes, (bikes) =>
+        bikes.map((bike) => (bike.id === bikeId ? updatedBike : bike)),
+      ),
+  });
+}
+
+export function useDeleteBike(): UseMutationResult<void, Error, string> {
+  const { http, queryClient, services } = useActiveSession();
+  const [, updatePreferences] = usePreferences();
+  return useMutation({
+    mutationFn: (bikeId) => deleteBike(http, bikeId).catch(ignoreNotFound),
+    onSuccess: async (_result, bikeId) => {
+      // Deleting the last bike must not bring the first-run form back.
+      updatePreferences({ isFirstRunComplete: true });
+      await Promise.all([
+        updateCachedList<Bike>(queryClient, queryKeys.bikes, (bikes) =>
+          bikes.filter(({ id }) => id !== bikeId),
+        ),
+        removeCachedScans(queryClient, (scan) => scan.bikeId === bikeId),
+        updateCachedServiceRecords(queryClient, (records) =>
+          records.filter((record) => record.bikeId !== bikeId),
+        ),
+        discardQueuedScans(services.mediaStorage, (scan) => scan.bikeId === bikeId),
+        removeUnsyncedChanges(
+          (change) => change.type === 'create_service_record' && change.record.bikeId === bikeId,
+        ),
+      ]);
+    },
+  });
+}

@@ -1,0 +1,48 @@
+import { randomUUID } from 'expo-crypto';
+import type { LocalMediaStorage } from '@/services/localMediaStorage';
+import { addQueuedScan, getQueuedScans, removeQueuedScans } from '@/stores/scanQueueStore';
+import type { QueuedScan, ScanDraft } from '@/types/scan';
+import { AppError } from '@/utils/errors';
+import { getMediaFileName } from '@/utils/scans';
+import type { SyncContext } from './syncContext';
+
+/** Resolves with the scan's id once the scan would survive a restart. */
+export async function enqueueScan(
+  { userId, services }: SyncContext,
+  draft: ScanDraft,
+  mediaUri?: string,
+): Promise<string> {
+  const queuedScan: QueuedScan = {
+    ...draft,
+    id: randomUUID(),
+    userId,
+    createdAt: new Date().toISOString(),
+    errorCode: null,
+  };
+
+  try {
+    if (mediaUri) await services.mediaStorage.saveMedia(mediaUri, getMediaFileName(queuedScan));
+    await addQueuedScan(queuedScan);
+    return queuedScan.id;
+  } catch (cause) {
+    await Promise.allSettled([
+      discardQueuedScans(services.mediaStorage, ({ id }) => id === queuedScan.id),
+    ]);
+    throw new AppError('storage_full', `Could not store scan ${queuedScan.id}`, { cause });
+  }
+}
+
+/**
+ * The file of an uploaded scan stays until this is called, at the latest at the next launch, so
+ * that a new Result shows it without a download.
+ */
+export function deleteUnqueuedMedia(mediaStorage: LocalMediaStorage): Promise<void> {
+  return mediaStorage.deleteMediaExcept(getQueuedScans().map(getMediaFileName));
+}
+
+export async function discardQueuedScans(
+  mediaStorage: LocalMediaStorage,
+  isMatch: (scan: QueuedScan) => boolean,
+): Promise<void> {
+  await Promise.all([removeQueuedScans(isMatch), deleteUnqueuedMedia(mediaStorage)]);
+}
