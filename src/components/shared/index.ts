@@ -1,6 +1,7 @@
 export * from './AppBar';
 export * from './AppText';
 export * from './Badge';
+export * from './BikeDiagram';
 export * from './BottomSheet';
 export * from './Button';
 export * from './ButtonRow';
@@ -33,4 +34,6 @@ export * from './TabBarIcon';
 export * from './TextField';
 export * from './ToastHost';
 export * from './UnsafeBanner';
+export * from './Waveform';
 export * from './WearBadge';
+export * from './WearGauge';

@@ -1,0 +1,2 @@
+export { BikeDiagram } from './BikeDiagram';
+export type { BikePartColors, BikePartId } from './bikeLayout';
