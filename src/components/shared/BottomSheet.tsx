@@ -1,6 +1,5 @@
 import type { ReactElement, ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
-import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -40,11 +39,7 @@ export function BottomSheet({
 
   return (
     <ModalOverlay isVisible={isVisible} label={title} onDismiss={onClose}>
-      <KeyboardAvoidingView
-        behavior="padding"
-        keyboardVerticalOffset={-insets.bottom}
-        style={[styles.container, { paddingTop: insets.top + spacing.xl }]}
-      >
+      <View style={[styles.container, { paddingTop: insets.top + spacing.xl }]}>
         <Animated.View style={[styles.sheet, { paddingBottom: insets.bottom }, slideStyle]}>
           <View style={styles.header}>
             <AppText variant="title" role="heading" style={styles.title}>
@@ -61,7 +56,7 @@ export function BottomSheet({
           </ScrollView>
           {footer ? <View style={styles.footer}>{footer}</View> : null}
         </Animated.View>
-      </KeyboardAvoidingView>
+      </View>
     </ModalOverlay>
   );
 }

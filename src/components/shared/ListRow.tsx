@@ -84,6 +84,6 @@ const styles = StyleSheet.create({
     columnGap: spacing.sm,
     rowGap: spacing.xs,
   },
-  text: { flexGrow: 1, flexShrink: 1, flexBasis: 96 },
+  text: { flexGrow: 1, flexShrink: 1, flexBasis: 128 },
   chevron: { marginHorizontal: -6 },
 });

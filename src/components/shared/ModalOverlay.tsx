@@ -1,6 +1,8 @@
 import type { ReactElement, ReactNode } from 'react';
-import { Modal, Pressable, StyleSheet, View } from 'react-native';
+import { Modal, Pressable, StyleSheet } from 'react-native';
+import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { useReducedMotion } from 'react-native-reanimated';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { colors } from '@/theme';
 
@@ -20,6 +22,7 @@ export function ModalOverlay({
   onDismiss,
   children,
 }: ModalOverlayProps): ReactElement {
+  const insets = useSafeAreaInsets();
   const isMotionReduced = useReducedMotion();
 
   return (
@@ -32,7 +35,12 @@ export function ModalOverlay({
       animationType={isMotionReduced ? 'none' : 'fade'}
       onRequestClose={onDismiss}
     >
-      <View style={styles.overlay} onAccessibilityEscape={onDismiss}>
+      <KeyboardAvoidingView
+        behavior="padding"
+        keyboardVerticalOffset={-insets.bottom}
+        style={styles.overlay}
+        onAccessibilityEscape={onDismiss}
+      >
         <Pressable
           accessible={false}
           tabIndex={-1}
@@ -40,7 +48,7 @@ export function ModalOverlay({
           style={StyleSheet.absoluteFill}
         />
         {children}
-      </View>
+      </KeyboardAvoidingView>
     </Modal>
   );
 }

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
 import { TouchableRipple } from 'react-native-paper';
 
-import { colors, DISABLED_OPACITY, radius, spacing } from '@/theme';
+import { colors, createGlow, DISABLED_OPACITY, radius, spacing } from '@/theme';
 
 import { AppText } from './AppText';
 import { PartGlyph, type PartGlyphName } from './PartGlyph';
@@ -40,6 +40,7 @@ export function OptionTile({
       style={[
         styles.tile,
         isSelected ? selectionStyles.selected : selectionStyles.unselected,
+        isSelected && !isCompact && styles.glow,
         isDisabled && styles.disabled,
         style,
       ]}
@@ -60,6 +61,7 @@ export function OptionTile({
 
 const styles = StyleSheet.create({
   tile: { borderRadius: radius.card, backgroundColor: colors.card },
+  glow: createGlow(),
   disabled: { opacity: DISABLED_OPACITY },
   content: { gap: spacing.sm, paddingHorizontal: spacing.lg, paddingVertical: spacing.md },
   compactContent: {

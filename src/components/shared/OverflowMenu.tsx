@@ -23,31 +23,27 @@ interface OverflowMenuProps {
 
 export function OverflowMenu({ items, label = 'More options' }: OverflowMenuProps): ReactElement {
   const [isOpen, setIsOpen] = useState(false);
-  // Paper's Menu can fail to reopen (callstack/react-native-paper#4807), so closing remounts it.
-  const [menuKey, setMenuKey] = useState(0);
+  const button = (
+    <IconButton
+      icon="dots-horizontal"
+      label={label}
+      color={colors.textSecondary}
+      onPress={() => setIsOpen(true)}
+    />
+  );
 
-  function closeMenu(): void {
-    setIsOpen(false);
-    setMenuKey(menuKey + 1);
-  }
+  // Paper's Menu can fail to reopen (callstack/react-native-paper#4807), so each opening mounts it.
+  if (!isOpen) return <View style={styles.anchor}>{button}</View>;
 
   return (
     <View style={styles.anchor}>
       <Menu
-        key={menuKey}
-        visible={isOpen}
-        onDismiss={closeMenu}
+        visible
+        onDismiss={() => setIsOpen(false)}
         anchorPosition="bottom"
         mode="flat"
         contentStyle={styles.menu}
-        anchor={
-          <IconButton
-            icon="dots-horizontal"
-            label={label}
-            color={colors.textSecondary}
-            onPress={() => setIsOpen(true)}
-          />
-        }
+        anchor={button}
       >
         <View role="menu">
           {items.map((item) => {
@@ -58,7 +54,7 @@ export function OverflowMenu({ items, label = 'More options' }: OverflowMenuProp
                 role="menuitem"
                 aria-label={item.label}
                 onPress={() => {
-                  closeMenu();
+                  setIsOpen(false);
                   item.onPress();
                 }}
               >

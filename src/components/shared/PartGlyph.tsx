@@ -42,8 +42,16 @@ const GLYPHS: Record<PartGlyphName, ReactElement> = {
   ),
   tire: (
     <G>
-      <Path d={createGearPath({ center, innerRadius: 12.4, outerRadius: 13.8, count: 20 })} />
-      <Circle cx={16} cy={16} r={9} />
+      <Circle
+        cx={16}
+        cy={16}
+        r={13.4}
+        strokeWidth={1.8}
+        strokeLinecap="butt"
+        strokeDasharray="2.4 1.108"
+      />
+      <Circle cx={16} cy={16} r={11.8} strokeWidth={2} />
+      <Circle cx={16} cy={16} r={9} strokeWidth={0.9} />
       <Path
         d={createSpokesPath({ center, innerRadius: 1.6, outerRadius: 9, count: 8 })}
         strokeWidth={0.9}

@@ -20,6 +20,7 @@ export function ScrollContent({
   return (
     <ScrollView
       keyboardShouldPersistTaps="handled"
+      tabIndex={0}
       indicatorStyle="white"
       contentContainerStyle={[styles.content, contentContainerStyle]}
       refreshControl={

@@ -96,7 +96,7 @@ export function WearGauge({ score, size = 120 }: WearGaugeProps): ReactElement {
       <AppText
         variant="caption"
         allowFontScaling={false}
-        style={{ fontSize: 12 * scale, lineHeight: 16 * scale, marginBottom: 8 * scale }}
+        style={{ fontSize: 11 * scale, lineHeight: 16 * scale, marginBottom: 6 * scale }}
       >
         wear / 100
       </AppText>
