@@ -1,0 +1,19 @@
+import { createApp } from './app.js';
+import { parseConfig, productionConfigSchema } from './config.js';
+import { openDependencies } from './dependencies.js';
+import { createLogger } from './infrastructure/logger.js';
+import { startServer, waitForShutdownSignal } from './server.js';
+import { runCommand } from './startup-error.js';
+
+await runCommand(async () => {
+  const config = parseConfig(productionConfigSchema, process.env);
+  const logger = createLogger(config.LOG_LEVEL);
+  const dependencies = await openDependencies({ config, logger });
+
+  const server = await startServer(createApp(dependencies), dependencies);
+  const shutdownSignal = waitForShutdownSignal();
+  logger.info({ port: server.port }, 'Server started');
+
+  logger.info({ signal: await shutdownSignal }, 'Server stopping');
+  await server.stop();
+});

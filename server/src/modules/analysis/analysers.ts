@@ -1,0 +1,15 @@
+import { ApiError } from '../../http/errors.js';
+import type { ScanKind } from '../scans/scans.schemas.js';
+import type { Analyser } from './analysis.types.js';
+import { diagnosePhoto } from './photo/diagnose-photo.js';
+import { preparePhoto } from './photo/prepare-photo.js';
+
+const ANALYSERS: Partial<Record<ScanKind, Analyser>> = {
+  photo: { prepareMedia: preparePhoto, diagnose: diagnosePhoto },
+};
+
+export function getAnalyser(kind: ScanKind): Analyser {
+  const analyser = ANALYSERS[kind];
+  if (!analyser) throw new ApiError('media_unsupported', `A scan of kind ${kind} has no analyser`);
+  return analyser;
+}

@@ -1,0 +1,84 @@
+import { and, eq, getTableColumns, type SQL } from 'drizzle-orm';
+import { getOnlyRow, type Queryable, runTransaction } from '../../db/client.js';
+import { bikes, scans } from '../../db/schema/index.js';
+import type { Dependencies } from '../../dependencies.js';
+import { ApiError, NotFoundError } from '../../http/errors.js';
+import { lockUser } from '../account/users.js';
+import type { Bike, BikeInput, BikeUpdate } from './bikes.schemas.js';
+
+const MAX_BIKES_PER_USER = 50;
+
+const { userId: _userId, ...bikeColumns } = getTableColumns(bikes);
+
+function matchOwnedBike(userId: string, bikeId: string): SQL | undefined {
+  return and(eq(bikes.id, bikeId), eq(bikes.userId, userId));
+}
+
+export async function listBikes(db: Queryable, userId: string): Promise<Bike[]> {
+  return db
+    .select(bikeColumns)
+    .from(bikes)
+    .where(eq(bikes.userId, userId))
+    .orderBy(bikes.createdAt, bikes.id);
+}
+
+/** Throws NotFoundError unless the bike exists and belongs to userId. */
+export async function getBike(db: Queryable, userId: string, bikeId: string): Promise<Bike> {
+  const [bike] = await db.select(bikeColumns).from(bikes).where(matchOwnedBike(userId, bikeId));
+  if (!bike) throw new NotFoundError(`Bike ${bikeId} does not exist`);
+  return bike;
+}
+
+export async function createBike(
+  { db }: Dependencies,
+  userId: string,
+  input: BikeInput,
+): Promise<Bike> {
+  return runTransaction(db, async (transaction) => {
+    await lockUser(transaction, userId);
+    const bikeCount = await transaction.$count(bikes, eq(bikes.userId, userId));
+    if (bikeCount >= MAX_BIKES_PER_USER) {
+      throw new ApiError(
+        'bike_limit_reached',
+        `A user may have ${MAX_BIKES_PER_USER} bikes at most`,
+      );
+    }
+    return getOnlyRow(
+      await transaction
+        .insert(bikes)
+        .values({ ...input, userId })
+        .returning(bikeColumns),
+    );
+  });
+}
+
+export async function updateBike(
+  { db }: Dependencies,
+  userId: string,
+  bikeId: string,
+  update: BikeUpdate,
+): Promise<Bike> {
+  if (Object.keys(update).length > 0) {
+    await db.update(bikes).set(update).where(matchOwnedBike(userId, bikeId));
+  }
+  return getBike(db, userId, bikeId);
+}
+
+export async function deleteBike(
+  { db, mediaStorage }: Dependencies,
+  userId: string,
+  bikeId: string,
+): Promise<void> {
+  const deletedScans = await runTransaction(db, async (transaction) => {
+    await lockUser(transaction, userId);
+    await getBike(transaction, userId, bikeId);
+    const bikeScans = await transaction
+      .select({ mediaPath: scans.mediaPath })
+      .from(scans)
+      .where(eq(scans.bikeId, bikeId));
+    await transaction.delete(bikes).where(eq(bikes.id, bikeId));
+    return bikeScans;
+  });
+
+  for (const { mediaPath } of deletedScans) await mediaStorage.deleteMedia(mediaPath);
+}

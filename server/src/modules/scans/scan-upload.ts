@@ -1,0 +1,78 @@
+import { and, eq } from 'drizzle-orm';
+import { runTransaction, type Transaction } from '../../db/client.js';
+import { scans } from '../../db/schema/index.js';
+import type { Dependencies } from '../../dependencies.js';
+import { getUsageMonth } from '../account/usage.js';
+import { lockUser } from '../account/users.js';
+import { getAnalyser } from '../analysis/analysers.js';
+import { getBike } from '../bikes/bikes.service.js';
+import { assertAnalysisAllowed } from './scan-quota.js';
+import { getScan, isScanIdTaken } from './scans.queries.js';
+import type { Scan, ScanUpload } from './scans.schemas.js';
+
+/** Locks the user. Returns false for a repeated id, and throws if a new scan is not allowed. */
+async function checkNewScan(
+  transaction: Transaction,
+  userId: string,
+  upload: ScanUpload,
+  receivedAt: Date,
+): Promise<boolean> {
+  const user = await lockUser(transaction, userId);
+  if (await isScanIdTaken(transaction, upload.id)) return false;
+
+  await getBike(transaction, userId, upload.bikeId);
+  await assertAnalysisAllowed(transaction, user, upload.kind, receivedAt);
+  return true;
+}
+
+/** Asks the database, because a transaction whose connection is lost may still have committed. */
+async function deleteMediaUnlessReferenced(
+  { db, mediaStorage }: Dependencies,
+  scanId: string,
+  mediaPath: string,
+): Promise<void> {
+  const referenceCount = await db.$count(
+    scans,
+    and(eq(scans.id, scanId), eq(scans.mediaPath, mediaPath)),
+  );
+  if (referenceCount === 0) await mediaStorage.deleteMedia(mediaPath);
+}
+
+export async function uploadScan(
+  dependencies: Dependencies,
+  userId: string,
+  upload: ScanUpload,
+  media: Buffer,
+): Promise<Scan> {
+  const { db, jobQueue, mediaStorage, rateLimiters } = dependencies;
+  const receivedAt = new Date();
+
+  // This first check only spares a repeated or refused upload the media processing.
+  const isNewScan = await runTransaction(db, (transaction) =>
+    checkNewScan(transaction, userId, upload, receivedAt),
+  );
+  if (!isNewScan) return getScan(db, userId, upload.id);
+
+  await rateLimiters.modelRequests.consume(userId);
+  const { file, scanColumns } = await getAnalyser(upload.kind).prepareMedia(media);
+  const mediaPath = await mediaStorage.saveMedia(userId, file);
+
+  try {
+    await runTransaction(db, async (transaction) => {
+      if (!(await checkNewScan(transaction, userId, upload, receivedAt))) return;
+      await transaction.insert(scans).values({
+        ...upload,
+        ...scanColumns,
+        userId,
+        mediaPath,
+        status: 'analysing',
+        usageMonth: getUsageMonth(receivedAt),
+      });
+      await jobQueue.enqueue(transaction, 'analyse-scan', upload.id);
+    });
+    jobQueue.wakeWorker('analyse-scan');
+  } finally {
+    await deleteMediaUnlessReferenced(dependencies, upload.id, mediaPath);
+  }
+  return getScan(db, userId, upload.id);
+}
