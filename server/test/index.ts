@@ -1,0 +1,6 @@
+export * from './fake-model.js';
+export * from './test-photos.js';
+export * from './test-scans.js';
+export * from './test-server.js';
+export * from './test-user.js';
+export * from './wait-until.js';
