@@ -32,13 +32,13 @@ function getRequestFields(queuedScan: QueuedScan): Record<string, string | numbe
 export async function uploadScan(
   http: HttpClient,
   queuedScan: QueuedScan,
-  appendMedia: (form: FormData) => Promise<void>,
+  appendMedia: (form: FormData) => void,
 ): Promise<Scan> {
   const form = new FormData();
   for (const [name, value] of Object.entries(getRequestFields(queuedScan))) {
     form.append(name, String(value));
   }
-  await appendMedia(form);
+  appendMedia(form);
   return (await http.post<Scan>('/scans', form)).data;
 }
 

@@ -9,7 +9,7 @@ export interface LocalMediaStorage {
   /** Null when the file does not exist. */
   getMediaUri(fileName: string): string | null;
   /** Adds the file to a multipart request as its `media` part. */
-  appendMediaPart(form: FormData, fileName: string, mimeType: string): Promise<void>;
+  appendMediaPart(form: FormData, fileName: string, mimeType: string): void;
   deleteMediaExcept(retainedFileNames: string[]): Promise<void>;
 }
 
@@ -34,7 +34,7 @@ export const deviceMediaStorage: LocalMediaStorage = {
     return file.exists ? file.uri : null;
   },
 
-  async appendMediaPart(form, fileName, mimeType) {
+  appendMediaPart(form, fileName, mimeType) {
     form.append('media', { uri: getMediaFile(fileName).uri, name: fileName, type: mimeType });
   },
 

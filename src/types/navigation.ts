@@ -38,5 +38,3 @@ export type RootScreenProps<RouteName extends keyof RootStackParamList> = Native
   RootStackParamList,
   RouteName
 >;
-
-export type RootNavigation = RootScreenProps<keyof RootStackParamList>['navigation'];
