@@ -1,0 +1,29 @@
+import Constants from 'expo-constants';
+import { Platform } from 'react-native';
+import type { AppServices } from '@/services/appServices';
+import { createDeviceServices } from '@/services/deviceServices';
+import { browserConnectivity } from './browser/browserConnectivity';
+import { createBrowserMediaStorage } from './browser/browserMediaStorage';
+import { browserSystemSettings } from './browser/browserSystemSettings';
+import { getPreviewOption } from './browser/previewOptions';
+
+const isBrowser = Platform.OS === 'web';
+
+/** The API runs on the computer that serves the bundle, so a phone on the LAN needs no setting. */
+function getApiUrl(): string {
+  const hostname = isBrowser ? location.hostname : Constants.expoConfig?.hostUri?.split(':')[0];
+  const defaultUrl = `http://${hostname}:${process.env.EXPO_PUBLIC_API_PORT ?? 4000}`;
+  return getPreviewOption('apiUrl') ?? process.env.EXPO_PUBLIC_API_URL ?? defaultUrl;
+}
+
+export async function createDevServices(): Promise<AppServices> {
+  const services = createDeviceServices(getApiUrl());
+  if (!isBrowser) return services;
+
+  return {
+    ...services,
+    connectivity: browserConnectivity,
+    mediaStorage: await createBrowserMediaStorage(),
+    systemSettings: browserSystemSettings,
+  };
+}
