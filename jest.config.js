@@ -1,0 +1,24 @@
+function createProject(platform) {
+  return {
+    displayName: platform,
+    preset: `jest-expo/${platform}`,
+    roots: ['<rootDir>/src', '<rootDir>/test'],
+    resolver: 'react-native-worklets/jest/resolver',
+    setupFiles: ['react-native-gesture-handler/jestSetup'],
+    setupFilesAfterEnv: ['<rootDir>/test/nativeModuleMocks.ts', '<rootDir>/test/setup.ts'],
+    moduleNameMapper: {
+      '^@/(.*)$': '<rootDir>/src/$1',
+      '^@test/(.*)$': '<rootDir>/test/$1',
+      // nock intercepts the http module, which only the Node build of axios uses.
+      '^axios$': require.resolve('axios'),
+    },
+    transformIgnorePatterns: [
+      'node_modules/(?!(@react-native|react-native|@react-navigation|expo|@expo|standard-navigation))',
+    ],
+  };
+}
+
+module.exports = {
+  projects: [createProject('ios'), createProject('android')],
+  testTimeout: 30_000,
+};

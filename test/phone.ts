@@ -1,0 +1,39 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import NetInfo from '@react-native-community/netinfo';
+import { File, Paths } from 'expo-file-system';
+import { PERSISTED_STORES } from '@/stores/restoreStores';
+
+let isPhoneOnline = true;
+const netInfoListeners = new Set<(state: object) => void>();
+
+NetInfo.addEventListener.mockImplementation((listener) => {
+  netInfoListeners.add(listener);
+  listener({ isConnected: isPhoneOnline });
+  return () => netInfoListeners.delete(listener);
+});
+
+export function getIsPhoneOnline() {
+  return isPhoneOnline;
+}
+
+/** Reports the change through NetInfo. While offline, every request of `mockApi` fails. */
+export function setPhoneOnline(isOnline: boolean) {
+  isPhoneOnline = isOnline;
+  netInfoListeners.forEach((listener) => listener({ isConnected: isOnline }));
+}
+
+/** Empties the stores as the end of the process would, without writing to AsyncStorage. */
+export function resetMemoryState() {
+  for (const store of PERSISTED_STORES) {
+    AsyncStorage.setItem.mockImplementationOnce(() => Promise.resolve());
+    void store.setState(store.getInitialState(), true);
+  }
+}
+
+/** Creates a file in the cache directory, as the camera or the recorder does, and returns its uri. */
+export function createCapturedFile(fileName = 'capture.jpg') {
+  const file = new File(Paths.cache, fileName);
+  file.create({ overwrite: true });
+  file.write('media');
+  return file.uri;
+}

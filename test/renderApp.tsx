@@ -1,0 +1,33 @@
+import { render, screen, userEvent } from '@testing-library/react-native';
+import { App } from '@/App';
+import type { AppServices } from '@/services/appServices';
+import { createDeviceServices } from '@/services/deviceServices';
+import { saveSession } from '@/stores/sessionStore';
+import { buildUser } from './factories';
+import { API_URL } from './mockApi';
+import { resetMemoryState } from './phone';
+
+/** Renders the whole app, with the phone's services, on whatever AsyncStorage holds. */
+export function renderApp(serviceOverrides: Partial<AppServices> = {}) {
+  render(<App services={{ ...createDeviceServices(API_URL), ...serviceOverrides }} />);
+}
+
+export async function renderSignedInApp(serviceOverrides: Partial<AppServices> = {}) {
+  await saveSession({ token: 'test-token', user: buildUser() });
+  renderApp(serviceOverrides);
+}
+
+/** A cold start: memory is lost and AsyncStorage is kept. */
+export function restartApp(serviceOverrides: Partial<AppServices> = {}) {
+  screen.unmount();
+  resetMemoryState();
+  renderApp(serviceOverrides);
+}
+
+export async function pressButton(name: string | RegExp) {
+  await userEvent.press(await screen.findByRole('button', { name }));
+}
+
+export async function openTab(name: 'Home' | 'History' | 'Settings') {
+  await userEvent.press(await screen.findByLabelText(name));
+}
