@@ -1,12 +1,11 @@
 import type { ReactElement } from 'react';
 import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
-import { TouchableRipple } from 'react-native-paper';
 
-import { colors, DISABLED_OPACITY, radius, sizes, spacing } from '@/theme';
+import { colors, radius, sizes, spacing } from '@/theme';
 
 import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
-import { selectionStyles } from './selectionStyles';
+import { SelectableSurface } from './SelectableSurface';
 
 interface ChipProps {
   label: string;
@@ -35,19 +34,12 @@ export function Chip({
   const color = isSelected ? colors.accentText : colors.textSecondary;
 
   return (
-    <TouchableRipple
-      borderless
-      role={isSelected === undefined ? 'button' : 'radio'}
-      aria-label={spokenLabel}
-      aria-checked={isSelected}
-      disabled={isDisabled}
+    <SelectableSurface
+      label={spokenLabel}
+      isSelected={isSelected}
+      isDisabled={isDisabled}
       onPress={onPress}
-      style={[
-        styles.chip,
-        isSelected ? selectionStyles.selected : selectionStyles.unselected,
-        isDisabled && styles.disabled,
-        style,
-      ]}
+      style={[styles.chip, style]}
     >
       <View style={styles.content}>
         {icon && <Icon name={icon} size={18} color={color} />}
@@ -56,7 +48,7 @@ export function Chip({
         </AppText>
         {hasChevron && <Icon name="chevron-down" size={18} color={color} />}
       </View>
-    </TouchableRipple>
+    </SelectableSurface>
   );
 }
 
@@ -68,7 +60,6 @@ const styles = StyleSheet.create({
     maxWidth: '100%',
     borderRadius: radius.control,
   },
-  disabled: { opacity: DISABLED_OPACITY },
   content: {
     flexDirection: 'row',
     alignItems: 'center',

@@ -1,12 +1,11 @@
 import type { ReactElement } from 'react';
 import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
-import { TouchableRipple } from 'react-native-paper';
 
-import { colors, createGlow, DISABLED_OPACITY, radius, spacing } from '@/theme';
+import { colors, createGlow, radius, spacing } from '@/theme';
 
 import { AppText } from './AppText';
 import { PartGlyph, type PartGlyphName } from './PartGlyph';
-import { selectionStyles } from './selectionStyles';
+import { SelectableSurface } from './SelectableSurface';
 
 interface OptionTileProps {
   glyph: PartGlyphName;
@@ -30,20 +29,12 @@ export function OptionTile({
   style,
 }: OptionTileProps): ReactElement {
   return (
-    <TouchableRipple
-      borderless
-      role="radio"
-      aria-label={label}
-      aria-checked={isSelected}
-      disabled={isDisabled}
+    <SelectableSurface
+      label={label}
+      isSelected={isSelected}
+      isDisabled={isDisabled}
       onPress={onPress}
-      style={[
-        styles.tile,
-        isSelected ? selectionStyles.selected : selectionStyles.unselected,
-        isSelected && !isCompact && styles.glow,
-        isDisabled && styles.disabled,
-        style,
-      ]}
+      style={[styles.tile, isSelected && !isCompact && styles.glow, style]}
     >
       <View style={isCompact ? styles.compactContent : styles.content}>
         <PartGlyph
@@ -51,18 +42,21 @@ export function OptionTile({
           size={isCompact ? 32 : 40}
           color={isSelected ? colors.accentText : colors.textSecondary}
         />
-        <AppText variant={isCompact ? 'badge' : 'bodyMedium'} align={isCompact ? 'center' : 'left'}>
-          {label}
-        </AppText>
+        {isCompact ? (
+          <AppText variant="badge" numberOfLines={1} adjustsFontSizeToFit>
+            {label}
+          </AppText>
+        ) : (
+          <AppText variant="bodyMedium">{label}</AppText>
+        )}
       </View>
-    </TouchableRipple>
+    </SelectableSurface>
   );
 }
 
 const styles = StyleSheet.create({
   tile: { borderRadius: radius.card, backgroundColor: colors.card },
   glow: createGlow(),
-  disabled: { opacity: DISABLED_OPACITY },
   content: { gap: spacing.sm, paddingHorizontal: spacing.lg, paddingVertical: spacing.md },
   compactContent: {
     alignItems: 'center',

@@ -1,12 +1,11 @@
 import type { ReactElement, ReactNode } from 'react';
 import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
-import { TouchableRipple } from 'react-native-paper';
 
-import { colors, DISABLED_OPACITY, radius, sizes, spacing } from '@/theme';
+import { colors, radius, sizes, spacing } from '@/theme';
 
 import { AppText } from './AppText';
 import { Icon } from './Icon';
-import { selectionStyles } from './selectionStyles';
+import { SelectableSurface } from './SelectableSurface';
 
 interface RadioRowProps {
   title: string;
@@ -32,18 +31,11 @@ export function RadioRow({
   style,
 }: RadioRowProps): ReactElement {
   return (
-    <TouchableRipple
-      borderless
-      role="radio"
-      aria-checked={isSelected}
-      disabled={isDisabled}
+    <SelectableSurface
+      isSelected={isSelected}
+      isDisabled={isDisabled}
       onPress={onPress}
-      style={[
-        styles.row,
-        isSelected ? selectionStyles.selected : selectionStyles.unselected,
-        isDisabled && styles.disabled,
-        style,
-      ]}
+      style={[styles.row, style]}
     >
       <View style={styles.content}>
         <Icon
@@ -62,7 +54,7 @@ export function RadioRow({
         </View>
         {trailing ? <View style={styles.trailing}>{trailing}</View> : null}
       </View>
-    </TouchableRipple>
+    </SelectableSurface>
   );
 }
 
@@ -73,7 +65,6 @@ const styles = StyleSheet.create({
     borderRadius: radius.card,
     backgroundColor: colors.card,
   },
-  disabled: { opacity: DISABLED_OPACITY },
   content: { flexDirection: 'row', alignItems: 'center', gap: spacing.md, padding: spacing.md },
   text: { flex: 1 },
   titleRow: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: spacing.sm },

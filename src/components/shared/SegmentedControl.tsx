@@ -1,12 +1,11 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { TouchableRipple } from 'react-native-paper';
 
 import { colors, radius, sizes, spacing } from '@/theme';
 
 import { AppText } from './AppText';
 import { FieldMessage } from './FieldMessage';
-import { selectionStyles } from './selectionStyles';
+import { SelectableSurface } from './SelectableSurface';
 
 interface SegmentedControlProps<Value extends string> {
   label: string;
@@ -36,14 +35,12 @@ export function SegmentedControl<Value extends string>({
         {options.map((option) => {
           const isSelected = option.value === value;
           return (
-            <TouchableRipple
+            <SelectableSurface
               key={option.value}
-              borderless
-              role="radio"
-              aria-label={option.label}
-              aria-checked={isSelected}
+              label={option.label}
+              isSelected={isSelected}
               onPress={() => onChange(option.value)}
-              style={[styles.segment, isSelected && selectionStyles.selected]}
+              style={styles.segment}
             >
               <AppText
                 variant="label"
@@ -52,7 +49,7 @@ export function SegmentedControl<Value extends string>({
               >
                 {option.label}
               </AppText>
-            </TouchableRipple>
+            </SelectableSurface>
           );
         })}
       </View>
@@ -75,7 +72,6 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     minHeight: sizes.touchTarget,
     padding: spacing.xs,
-    borderWidth: 1,
     borderColor: colors.transparent,
     borderRadius: radius.badge,
   },

@@ -1,11 +1,9 @@
 import type { ReactElement } from 'react';
 
-import type { Tone } from '@/theme';
+import type { WearLevel } from '@/types/api';
 
 import { Badge } from './Badge';
 import type { IconName } from './Icon';
-
-type WearLevel = Extract<Tone, 'good' | 'watch' | 'danger'>;
 
 const WEAR_BADGES: Record<WearLevel, { label: string; icon: IconName }> = {
   good: { label: 'Good', icon: 'check-circle-outline' },

@@ -1,4 +1,5 @@
 import type { Color } from '@/theme';
+import type { Bike } from '@/types/api';
 
 import type { Point } from '../geometry';
 
@@ -17,11 +18,11 @@ export type BikePartColors = Partial<Record<BikePartId, Color>>;
 
 export interface BikeEquipment {
   /** An unknown position is drawn as a mid motor. */
-  motorPosition?: 'hub' | 'mid' | 'none' | null;
+  motorPosition?: Bike['motorPosition'];
   /** An unknown type is drawn as disc brakes. */
-  brakeType?: 'disc' | 'rim' | null;
+  brakeType?: Bike['brakeType'];
   /** An unknown type is drawn as a chain. */
-  driveType?: 'chain' | 'belt' | null;
+  driveType?: Bike['driveType'];
 }
 
 export const VIEW_BOX = { width: 340, height: 190 } as const;
