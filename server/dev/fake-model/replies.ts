@@ -3,6 +3,7 @@ import { selectCondition } from './condition.js';
 import { createPhotoDiagnosis } from './photo-diagnosis.js';
 import type { FakeModelRequest } from './protocol.js';
 import type { FakeModelSettings } from './settings.js';
+import { createSoundDiagnosis } from './sound-diagnosis.js';
 
 function createUnrecognisedReply(unrecognisedReason: string): DiagnosisReply {
   return {
@@ -29,7 +30,17 @@ function createPhotoReply(
   return { recognised: true, unrecognisedReason: null, ...diagnosis };
 }
 
+function createSoundReply({ data }: FakeModelRequest, settings: FakeModelSettings): DiagnosisReply {
+  if (settings.scenario === 'unrecognised') {
+    return createUnrecognisedReply(
+      "We couldn't hear a bike in this recording. Hold the phone closer to the noise.",
+    );
+  }
+  return { recognised: true, unrecognisedReason: null, ...createSoundDiagnosis(data, settings) };
+}
+
 export function createReply(request: FakeModelRequest, settings: FakeModelSettings): object {
   if (request.imageUrl) return createPhotoReply(request, settings);
+  if (request.schemaName === 'diagnosis') return createSoundReply(request, settings);
   throw new Error(`The fake model has no reply for this ${request.schemaName} request`);
 }

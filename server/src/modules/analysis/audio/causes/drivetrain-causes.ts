@@ -1,0 +1,112 @@
+import type { NoiseCause } from './cause.types.js';
+
+export const DRIVETRAIN_CAUSES: NoiseCause[] = [
+  {
+    title: 'Loose crank arm or pedal',
+    explanation:
+      'A joint that shifts under your foot clicks or creaks on every pedal stroke and goes quiet when you coast.',
+    check:
+      'Rock each crank arm and pedal from side to side. Do not ride if one has play or a crack.',
+    safetyRisk: 'caution',
+    procedureId: 'trace_drivetrain_click',
+    areas: ['drivetrain', 'motor'],
+    conditions: ['pedalling'],
+    patterns: ['periodic_clicks', 'irregular_clicks'],
+    rhythms: ['crank', 'both_legs'],
+  },
+  {
+    title: 'Worn pedal bearing',
+    explanation: 'A dry or pitted bearing ticks or grinds each time that pedal takes your weight.',
+    check: 'Spin each pedal by hand and feel for roughness or play.',
+    safetyRisk: 'caution',
+    procedureId: 'trace_drivetrain_click',
+    areas: ['drivetrain'],
+    conditions: ['pedalling'],
+    patterns: ['periodic_clicks', 'broadband'],
+    rhythms: ['crank'],
+  },
+  {
+    title: 'Loose chainring bolts',
+    explanation:
+      'A chainring that can move on its mounts clicks as the load passes each loose bolt.',
+    check: 'Try each chainring bolt with a hex key and tighten any that turn easily.',
+    safetyRisk: 'caution',
+    procedureId: 'trace_drivetrain_click',
+    areas: ['drivetrain'],
+    conditions: ['pedalling'],
+    patterns: ['periodic_clicks'],
+    rhythms: ['crank', 'both_legs'],
+  },
+  {
+    title: 'Stiff or cracked chain link',
+    explanation:
+      'One bad link clicks each time it comes round, about once in three turns of the pedals.',
+    check:
+      'With the battery out, turn the pedals slowly backwards and watch for a link that jumps. Do not ride on a cracked one.',
+    safetyRisk: 'caution',
+    procedureId: 'clean_chain',
+    areas: ['drivetrain'],
+    conditions: ['pedalling'],
+    patterns: ['periodic_clicks', 'irregular_clicks'],
+    rhythms: ['chain_loop'],
+    appliesTo: { driveType: 'chain' },
+  },
+  {
+    title: 'Dry or dirty chain',
+    explanation: 'Without oil, the links squeak and rattle on every tooth, and wear much faster.',
+    check: 'Clean and oil the chain, then listen again.',
+    safetyRisk: 'safe',
+    procedureId: 'clean_chain',
+    areas: ['drivetrain'],
+    conditions: ['pedalling', 'assist'],
+    patterns: ['tonal', 'broadband'],
+    appliesTo: { driveType: 'chain' },
+  },
+  {
+    title: 'Gears out of adjustment',
+    explanation:
+      'When the derailleur sits between two gears, the chain chatters against the next cog.',
+    check: 'Shift through every gear and note whether the noise changes or a shift hesitates.',
+    safetyRisk: 'safe',
+    procedureId: 'clean_cassette',
+    areas: ['drivetrain'],
+    conditions: ['pedalling', 'assist'],
+    patterns: ['irregular_clicks', 'broadband'],
+    appliesTo: { driveType: 'chain' },
+  },
+  {
+    title: 'Chain skipping on a worn cassette',
+    explanation:
+      'Worn teeth let the chain jump with a bang under hard pedalling, which can throw you off balance.',
+    check: 'If the pedals slip with the bang, replace the chain and cassette before you ride.',
+    safetyRisk: 'unsafe',
+    procedureId: 'replace_cassette',
+    areas: ['drivetrain'],
+    conditions: ['pedalling', 'assist'],
+    patterns: ['irregular_clicks'],
+    appliesTo: { driveType: 'chain' },
+  },
+  {
+    title: 'Dirty or misaligned belt',
+    explanation:
+      'Grit in the teeth, or a belt that runs off centre, squeaks or clicks as you pedal.',
+    check: 'Wash the belt with water and look for cracks, fraying and missing teeth.',
+    safetyRisk: 'caution',
+    procedureId: 'inspect_belt',
+    areas: ['drivetrain'],
+    conditions: ['pedalling', 'assist'],
+    patterns: ['periodic_clicks', 'irregular_clicks', 'tonal', 'broadband'],
+    rhythms: ['chain_loop'],
+    appliesTo: { driveType: 'belt' },
+  },
+  {
+    title: 'Normal freewheel ticking',
+    explanation: 'The ratchet in the rear hub ticks or buzzes evenly whenever you stop pedalling.',
+    check: 'Make sure the sound stops as soon as you pedal and has not changed lately.',
+    safetyRisk: 'safe',
+    procedureId: 'general_inspection',
+    areas: ['drivetrain'],
+    conditions: ['coasting'],
+    patterns: ['periodic_clicks', 'tonal', 'broadband'],
+  },
+];
