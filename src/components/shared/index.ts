@@ -21,6 +21,7 @@ export * from './IconBox';
 export * from './IconButton';
 export * from './ListRow';
 export * from './Logo';
+export * from './ModelConsentModal';
 export * from './OptionTile';
 export * from './OverflowMenu';
 export * from './PartGlyph';
