@@ -47,7 +47,7 @@ export const replaceRotor: Procedure = {
     {
       instruction:
         'Tighten the lockring, or the bolts in a star pattern, to the rotor maker’s torque.',
-      tip: 'Shimano’s six bolts with lock plates take 2–4 Nm. Other makers differ, so check the packet.',
+      tip: 'A centre lockring usually takes 40 Nm. Bolts take far less and differ by maker, so check the packet.',
       warning: 'Use every bolt, and do not grease them. A loose rotor can tear off the hub.',
       tools: [TOOLS.torqueWrench],
     },

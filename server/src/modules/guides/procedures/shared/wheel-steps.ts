@@ -94,7 +94,7 @@ export const WHEEL_INSTALLATION_STEPS: ProcedureStep[] = [
   {
     appliesTo: { wheelHub: 'motor' },
     instruction: 'Check both axle nuts and the torque arm’s bolt with the torque wrench.',
-    tip: 'Rear hub-motor axle nuts typically take 35–40 Nm. The figure in your manual comes first.',
+    tip: 'A motor’s axle nuts have their own torque. If your manual does not give it, ask the bike’s maker.',
   },
   {
     appliesTo: { wheelHub: 'motor' },
