@@ -7,7 +7,10 @@ import { createAccountRouter } from './modules/account/account.routes.js';
 import { createAuthRouter } from './modules/auth/auth.routes.js';
 import { createAuthenticator } from './modules/auth/authenticate.js';
 import { createBikeRouter } from './modules/bikes/bikes.routes.js';
+import { createGuideRouter } from './modules/guides/guides.routes.js';
+import { createMeasurementRouter } from './modules/measurements/measurements.routes.js';
 import { createScanRouter } from './modules/scans/scans.routes.js';
+import { createServiceRecordRouter } from './modules/service-records/service-records.routes.js';
 import { createSystemRouter } from './modules/system/system.routes.js';
 
 const MAX_JSON_SIZE = '100kb';
@@ -37,7 +40,10 @@ export function createApp(dependencies: Dependencies): Express {
   app.use(createAccountRouter());
   app.use(createAuthRouter(dependencies));
   app.use(createBikeRouter(dependencies));
+  app.use(createGuideRouter(dependencies));
+  app.use(createMeasurementRouter(dependencies));
   app.use(createScanRouter(dependencies));
+  app.use(createServiceRecordRouter(dependencies));
   app.use(createSystemRouter(dependencies));
 
   app.use(handleUnknownRoute);

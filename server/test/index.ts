@@ -1,4 +1,5 @@
 export * from './fake-model.js';
+export * from './test-guides.js';
 export * from './test-photos.js';
 export * from './test-scans.js';
 export * from './test-server.js';

@@ -42,3 +42,16 @@ export function waitForAnalysis(user: TestUser, scanId: string) {
 export async function analyseScan(user: TestUser, fields: UploadFields = {}) {
   return waitForAnalysis(user, await startScan(user, fields));
 }
+
+/** Uploads a scan, by default a chain photo, and returns it once it has a guide. */
+export async function createScanWithGuide(user: TestUser, fields: UploadFields = {}) {
+  return waitForGuide(user, await startScan(user, fields));
+}
+
+/** Returns the scan once it has a guide. */
+export function waitForGuide(user: TestUser, scanId: string) {
+  return waitUntil(async () => {
+    const scan = await getScan(user, scanId);
+    return scan.guide && scan;
+  });
+}

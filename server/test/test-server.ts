@@ -83,7 +83,7 @@ export function setUpTestServer({ variables, createOverrides }: TestServerOption
 export async function waitForJobs() {
   await waitUntil(async () => {
     const { rowCount } = await testServer.db.$client.query(
-      "select from pgboss.job where state <= 'active' and name <> 'generate-guide'",
+      "select from pgboss.job where state <= 'active'",
     );
     return rowCount === 0;
   });

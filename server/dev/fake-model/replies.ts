@@ -1,5 +1,6 @@
 import type { DiagnosisReply } from '../../src/modules/analysis/diagnosis.schemas.js';
 import { selectCondition } from './condition.js';
+import { createGuideReply } from './guide-reply.js';
 import { createPhotoDiagnosis } from './photo-diagnosis.js';
 import type { FakeModelRequest } from './protocol.js';
 import type { FakeModelSettings } from './settings.js';
@@ -40,6 +41,7 @@ function createSoundReply({ data }: FakeModelRequest, settings: FakeModelSetting
 }
 
 export function createReply(request: FakeModelRequest, settings: FakeModelSettings): object {
+  if (request.schemaName === 'guide') return createGuideReply(request.data);
   if (request.imageUrl) return createPhotoReply(request, settings);
   if (request.schemaName === 'diagnosis') return createSoundReply(request, settings);
   throw new Error(`The fake model has no reply for this ${request.schemaName} request`);

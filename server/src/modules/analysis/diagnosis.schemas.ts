@@ -16,6 +16,8 @@ const diagnosisSchema = z.object({
     }),
   ),
   actionItems: z.array(z.object({ text: textSchema, urgency: z.enum(urgencyEnum.enumValues) })),
+  /** Without one, the guide uses the default procedure for the result. */
+  procedureId: z.string().nullish(),
 });
 
 /** Models write fields in this order, so the observations come before the verdict. */

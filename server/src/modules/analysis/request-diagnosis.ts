@@ -1,5 +1,10 @@
 import type { ModelClient, ModelRequest } from '../../infrastructure/model-client.js';
 import { InvalidModelReplyError } from '../../infrastructure/model-error.js';
+import {
+  createProcedureIdSchema,
+  formatProcedureInstructions,
+} from '../guides/procedure-prompt.js';
+import { listApplicableProcedures } from '../guides/procedure-selection.js';
 import type { AnalysisOutcome, AnalysisSubject } from './analysis.types.js';
 import { completeDiagnosisSchema, diagnosisReplySchema } from './diagnosis.schemas.js';
 import { truncateText } from './truncate-text.js';
@@ -28,11 +33,16 @@ export async function requestDiagnosis(
   prompt: DiagnosisPrompt,
 ): Promise<AnalysisOutcome> {
   const { make, model, motorPosition, brakeType, driveType } = bike;
+  const procedures = listApplicableProcedures({ ...scan, bike });
   const { reply, modelName } = await modelClient.requestJson({
     ...prompt,
     schemaName: 'diagnosis',
-    schema: diagnosisReplySchema,
-    instructions: `${prompt.instructions}\n\n${REPLY_INSTRUCTIONS}`,
+    schema: diagnosisReplySchema.extend({ procedureId: createProcedureIdSchema(procedures) }),
+    instructions: [
+      prompt.instructions,
+      REPLY_INSTRUCTIONS,
+      formatProcedureInstructions(procedures),
+    ].join('\n\n'),
     data: {
       component: scan.component,
       bike: { make, model, motorPosition, brakeType, driveType },

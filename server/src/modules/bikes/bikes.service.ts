@@ -4,6 +4,7 @@ import { bikes, scans } from '../../db/schema/index.js';
 import type { Dependencies } from '../../dependencies.js';
 import { ApiError, NotFoundError } from '../../http/errors.js';
 import { lockUser } from '../account/users.js';
+import { replaceMismatchedGuides } from '../guides/guide-replacement.js';
 import type { Bike, BikeInput, BikeUpdate } from './bikes.schemas.js';
 
 const MAX_BIKES_PER_USER = 50;
@@ -58,10 +59,16 @@ export async function updateBike(
   bikeId: string,
   update: BikeUpdate,
 ): Promise<Bike> {
-  if (Object.keys(update).length > 0) {
-    await db.update(bikes).set(update).where(matchOwnedBike(userId, bikeId));
-  }
-  return getBike(db, userId, bikeId);
+  return runTransaction(db, async (transaction) => {
+    await lockUser(transaction, userId);
+    const updatedBike = { ...(await getBike(transaction, userId, bikeId)), ...update };
+
+    await replaceMismatchedGuides(transaction, eq(scans.bikeId, bikeId), updatedBike);
+    if (Object.keys(update).length > 0) {
+      await transaction.update(bikes).set(update).where(eq(bikes.id, bikeId));
+    }
+    return updatedBike;
+  });
 }
 
 export async function deleteBike(

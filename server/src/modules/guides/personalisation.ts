@@ -1,31 +1,32 @@
 import { z } from 'zod';
-import { createTextSchema } from '../../http/common.schemas.js';
 import { containsTechnicalFigure } from './figure-detection.js';
 import type { BikeConfiguration, DraftStep, GuideDraft } from './guides.types.js';
 
+const MAX_TEXT_LENGTH = 500;
 const MAX_ADDITIONAL_STEP_COUNT = 3;
 const ADDITIONAL_STEP_MINUTES = 5;
 
 const LUBRICANT_PATTERN = /\b(?:re-?)?(?:oil|lub|greas|wax|silicone)/i;
 const DRIVE_PATTERN = /belt|chain|drive|sprocket/i;
 
-function createModelTextSchema(maxLength: number): z.ZodString {
-  return createTextSchema(maxLength)
-    .min(1)
-    .refine((text) => !containsTechnicalFigure(text), 'Must not state a torque, size or pressure');
-}
+// A refinement, because llama.cpp would expand maxLength into its grammar.
+const modelTextSchema = z
+  .string()
+  .trim()
+  .refine((text) => text.length <= MAX_TEXT_LENGTH, `Must not exceed ${MAX_TEXT_LENGTH} characters`)
+  .refine((text) => !containsTechnicalFigure(text), 'Must not state a torque, size or pressure');
 
 /** The model's reply. Step numbers start at 1 and refer to the reference guide. */
 const personalisationSchema = z.object({
-  summary: createModelTextSchema(400),
+  summary: modelTextSchema.min(1),
   omittedStepNumbers: z.array(z.int()),
-  tips: z.array(z.object({ stepNumber: z.int(), tip: createModelTextSchema(240) })),
+  tips: z.array(z.object({ stepNumber: z.int(), tip: modelTextSchema })),
   additionalSteps: z
     .array(
       z.object({
         beforeStepNumber: z.int(),
-        instruction: createModelTextSchema(240),
-        warning: createModelTextSchema(240).nullable(),
+        instruction: modelTextSchema.min(1),
+        warning: modelTextSchema.nullable(),
       }),
     )
     .max(MAX_ADDITIONAL_STEP_COUNT),
@@ -79,7 +80,7 @@ export function applyPersonalisation(
       .filter(({ beforeStepNumber }) => beforeStepNumber === stepNumber)
       .map(({ instruction, warning }) => ({
         instruction,
-        warning,
+        warning: warning || null,
         tip: null,
         isOptional: false,
         tools: [],

@@ -1,10 +1,11 @@
+import { MIN_DANGER_SCORE } from '../analysis/scan-result.js';
+
 export interface MeasurementValues {
   measuredValue: number;
   nominalValue: number;
   limitValue: number;
 }
 
-const SCORE_AT_LIMIT = 70;
 const MAX_SCORE = 100;
 
 /** In integers, a value that differs from the limit by floating-point error alone equals it. */
@@ -23,6 +24,6 @@ export function calculateWearScore(values: MeasurementValues): number {
     (convertToMillionths(values.limitValue) - nominal);
 
   // Rounding must not carry a part that is still within its limit into danger.
-  const maxScore = wearRatio < 1 ? SCORE_AT_LIMIT - 1 : MAX_SCORE;
-  return Math.max(0, Math.min(maxScore, Math.round(wearRatio * SCORE_AT_LIMIT)));
+  const maxScore = wearRatio < 1 ? MIN_DANGER_SCORE - 1 : MAX_SCORE;
+  return Math.max(0, Math.min(maxScore, Math.round(wearRatio * MIN_DANGER_SCORE)));
 }

@@ -7,6 +7,7 @@ import { getThumbnailPath } from '../../infrastructure/media-storage.js';
 import { getUsageMonth } from '../account/usage.js';
 import { lockUser } from '../account/users.js';
 import { getBike } from '../bikes/bikes.service.js';
+import { replaceMismatchedGuides } from '../guides/guide-replacement.js';
 import { assertAnalysisAllowed } from './scan-quota.js';
 import { getScan, getScanRow, NEXT_UPDATED_AT } from './scans.queries.js';
 import type { Scan } from './scans.schemas.js';
@@ -53,8 +54,9 @@ export async function moveScan(
   return runTransaction(db, async (transaction) => {
     await lockUser(transaction, userId);
     await getScanRow(transaction, userId, scanId);
-    await getBike(transaction, userId, bikeId);
+    const newBike = await getBike(transaction, userId, bikeId);
 
+    await replaceMismatchedGuides(transaction, eq(scans.id, scanId), newBike);
     await transaction
       .update(scans)
       .set({ bikeId, updatedAt: NEXT_UPDATED_AT })
