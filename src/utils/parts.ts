@@ -27,6 +27,9 @@ const WEAR_PART_IDS: PartId[] = [
   'cassette',
 ];
 
+/** Every part and sound area, in display order. */
+export const PART_IDS: PartId[] = [...WEAR_PART_IDS, 'drivetrain', 'brakes', 'motor', 'other'];
+
 export function getPartId({ component, wheelPosition }: PartFields): PartId {
   return component === 'brake_pads' ? `brake_pads_${wheelPosition ?? 'front'}` : component;
 }
@@ -35,6 +38,18 @@ export function getPartFields(partId: PartId): PartFields {
   if (partId === 'brake_pads_front') return { component: 'brake_pads', wheelPosition: 'front' };
   if (partId === 'brake_pads_rear') return { component: 'brake_pads', wheelPosition: 'rear' };
   return { component: partId, wheelPosition: null };
+}
+
+/** Keeps the order of `items` within each part. */
+export function groupByPartId<T extends PartFields>(items: readonly T[]): Map<PartId, T[]> {
+  const itemsByPartId = new Map<PartId, T[]>();
+  for (const item of items) {
+    const partId = getPartId(item);
+    const partItems = itemsByPartId.get(partId) ?? [];
+    partItems.push(item);
+    itemsByPartId.set(partId, partItems);
+  }
+  return itemsByPartId;
 }
 
 /** The API files a belt under the `chain` component, so the label depends on the bike. */
@@ -63,4 +78,9 @@ export function getMeasurablePartIds(bike: Bike): PartId[] {
       ? []
       : ['brake_pads_front', 'brake_pads_rear', 'rotor_front', 'rotor_rear'];
   return [...chainIds, ...discBrakeIds];
+}
+
+/** True for the areas that only a recording can check. */
+export function isSoundArea(partId: PartId): boolean {
+  return !isWearPart(partId) && partId !== 'other';
 }

@@ -20,6 +20,7 @@ export * from './Icon';
 export * from './IconBox';
 export * from './IconButton';
 export * from './ListRow';
+export * from './ListSkeleton';
 export * from './Logo';
 export * from './ModelConsentModal';
 export * from './OptionTile';
