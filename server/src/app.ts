@@ -11,6 +11,7 @@ import { createGuideRouter } from './modules/guides/guides.routes.js';
 import { createMeasurementRouter } from './modules/measurements/measurements.routes.js';
 import { createScanRouter } from './modules/scans/scans.routes.js';
 import { createServiceRecordRouter } from './modules/service-records/service-records.routes.js';
+import { createSubscriptionRouter } from './modules/subscription/subscription.routes.js';
 import { createSystemRouter } from './modules/system/system.routes.js';
 
 const MAX_JSON_SIZE = '100kb';
@@ -44,6 +45,7 @@ export function createApp(dependencies: Dependencies): Express {
   app.use(createMeasurementRouter(dependencies));
   app.use(createScanRouter(dependencies));
   app.use(createServiceRecordRouter(dependencies));
+  app.use(createSubscriptionRouter(dependencies));
   app.use(createSystemRouter(dependencies));
 
   app.use(handleUnknownRoute);

@@ -5,11 +5,14 @@ import type { Logger } from './infrastructure/logger.js';
 import { MediaStorage } from './infrastructure/media-storage.js';
 import { ModelClient } from './infrastructure/model-client.js';
 import { createRateLimiters, type RateLimiters } from './infrastructure/rate-limiter.js';
+import type { ReceiptVerifier } from './modules/subscription/receipt-verifier.js';
 
 /** The dependencies that differ between the production entry, the dev entry and the tests. */
 interface EntryDependencies {
   config: Config;
   logger: Logger;
+  /** null until store billing is wired in: POST /subscription then grants nothing. */
+  receiptVerifier: ReceiptVerifier | null;
 }
 
 export interface Dependencies extends EntryDependencies {

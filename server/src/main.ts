@@ -8,7 +8,7 @@ import { runCommand } from './startup-error.js';
 await runCommand(async () => {
   const config = parseConfig(productionConfigSchema, process.env);
   const logger = createLogger(config.LOG_LEVEL);
-  const dependencies = await openDependencies({ config, logger });
+  const dependencies = await openDependencies({ config, logger, receiptVerifier: null });
 
   const server = await startServer(createApp(dependencies), dependencies);
   const shutdownSignal = waitForShutdownSignal();

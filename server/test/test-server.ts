@@ -3,6 +3,7 @@ import { existsSync } from 'node:fs';
 import express from 'express';
 import { middleware as createOpenApiValidator } from 'express-openapi-validator';
 import { afterAll, afterEach, beforeAll, expect, vi } from 'vitest';
+import { fakeReceiptVerifier } from '../dev/fake-receipt-verifier.js';
 import { createApp } from '../src/app.js';
 import { configSchema, parseConfig } from '../src/config.js';
 import { type Dependencies, openDependencies } from '../src/dependencies.js';
@@ -51,7 +52,12 @@ export function setUpTestServer({ variables, createOverrides }: TestServerOption
     environment = await createTestEnvironment(variables);
     const config = parseConfig(configSchema, environment.variables);
     const logger = createLogger('debug', { write: (line) => testServer.logLines.push(line) });
-    const dependencies = await openDependencies({ config, logger, ...(await createOverrides?.()) });
+    const dependencies = await openDependencies({
+      config,
+      logger,
+      receiptVerifier: fakeReceiptVerifier,
+      ...(await createOverrides?.()),
+    });
 
     const app = express().use(createResponseValidator(violations)).use(createApp(dependencies));
     server = await startServer(app, dependencies);
