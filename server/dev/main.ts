@@ -10,6 +10,9 @@ import { loadDevConfig } from './config.js';
 import { createDatabaseIfAbsent } from './databases.js';
 import { createDevRouter } from './dev.routes.js';
 import { startFakeModel } from './fake-model/server.js';
+import { fakeReceiptVerifier } from './fake-receipt-verifier.js';
+import { seedDatabase } from './seed/seed.js';
+import { TEST_ACCOUNTS } from './test-accounts.js';
 
 await runCommand(async () => {
   const fakeModel = await startFakeModel({ scenario: 'automatic' });
@@ -18,15 +21,25 @@ await runCommand(async () => {
 
   await createDatabaseIfAbsent(config.DATABASE_URL);
   await migrateDatabase(config.DATABASE_URL, logger);
-  const dependencies = await openDependencies({ config, logger });
+  const dependencies = await openDependencies({
+    config,
+    logger,
+    receiptVerifier: fakeReceiptVerifier,
+  });
+  const shouldSeed = !process.argv.includes('--no-seed');
+  if (shouldSeed) await seedDatabase(dependencies);
+  const testAccounts = shouldSeed ? TEST_ACCOUNTS : [];
 
   const app = express()
     .use(cors({ exposedHeaders: ['Retry-After'] }))
-    .use('/dev', createDevRouter(fakeModel))
+    .use('/dev', createDevRouter({ fakeModel, testAccounts }))
     .use(createApp(dependencies));
   const server = await startServer(app, dependencies);
   const shutdownSignal = waitForShutdownSignal();
   console.log(`Model: ${config.MODEL_NAME}`);
+  for (const { label, email, password } of testAccounts) {
+    console.log(`Test login: ${email} / ${password} (${label})`);
+  }
   console.log(`API ready at http://localhost:${server.port}`);
 
   await shutdownSignal;
