@@ -62,6 +62,7 @@ export function createSoundDiagnosis(requestData: unknown, settings: FakeModelSe
     wearScore,
     safetyRisk,
     safetySummary,
+    procedureId: firstCause.procedureId,
     issues: causes.map(({ title, explanation }, index) => ({
       title,
       explanation,

@@ -58,16 +58,14 @@ export async function saveGuide(
       })
       .returning({ guideId: guides.id }),
   );
-  await transaction
-    .insert(guideSteps)
-    .values(
-      steps.map(({ instruction, tip, warning }, index) => ({
-        guideId,
-        order: index + 1,
-        instruction,
-        tip,
-        warning,
-      })),
-    );
+  await transaction.insert(guideSteps).values(
+    steps.map(({ instruction, tip, warning }, index) => ({
+      guideId,
+      order: index + 1,
+      instruction,
+      tip,
+      warning,
+    })),
+  );
   await markScanUpdated(transaction, scanId);
 }

@@ -1,8 +1,28 @@
 import { describe, expect, it } from 'vitest';
 import { createGuideInput } from '../../../test/guide-inputs.js';
+import { BRAKE_CAUSES } from '../analysis/audio/causes/brake-causes.js';
+import { CHASSIS_CAUSES } from '../analysis/audio/causes/chassis-causes.js';
+import { DRIVETRAIN_CAUSES } from '../analysis/audio/causes/drivetrain-causes.js';
+import { MOTOR_CAUSES } from '../analysis/audio/causes/motor-causes.js';
 import { listApplicableProcedures, selectProcedure } from './procedure-selection.js';
 
 describe('listApplicableProcedures', () => {
+  it('lists the procedure of every noise cause for each of its areas', () => {
+    const bike = { brakeType: null, driveType: null };
+
+    for (const cause of [
+      ...BRAKE_CAUSES,
+      ...CHASSIS_CAUSES,
+      ...DRIVETRAIN_CAUSES,
+      ...MOTOR_CAUSES,
+    ]) {
+      for (const component of [...cause.areas, 'other']) {
+        const procedures = listApplicableProcedures(createGuideInput({ component, bike }));
+        expect(procedures.map(({ id }) => id)).toContain(cause.procedureId);
+      }
+    }
+  });
+
   it('lists no disc procedure for a rim-brake bike', () => {
     const part = createGuideInput({ component: 'brake_pads', bike: { brakeType: 'rim' } });
 

@@ -4,10 +4,12 @@ import type { GuideInput, ScannedPart } from './guides.types.js';
 import { PROCEDURES } from './procedures/index.js';
 import type { Procedure, ProcedureId } from './procedures/procedure.types.js';
 
-/** In each list, the first procedure that fits the bike is the default. */
+/** In `maintenance` and `replacement`, the first procedure that fits the bike is the default. */
 interface ProcedureCandidates {
   maintenance: ProcedureId[];
   replacement: ProcedureId[];
+  /** Only the model selects these: a sound may come from outside the area that the rider chose. */
+  alternatives?: ProcedureId[];
 }
 
 const BRAKE_CANDIDATES: ProcedureCandidates = {
@@ -27,26 +29,34 @@ const CANDIDATES_BY_COMPONENT: Record<Component, ProcedureCandidates> = {
   chain: { maintenance: ['clean_chain', 'inspect_belt'], replacement: ['replace_chain'] },
   cassette: { maintenance: ['clean_cassette', 'inspect_belt'], replacement: ['replace_cassette'] },
   brake_pads: BRAKE_CANDIDATES,
-  brakes: BRAKE_CANDIDATES,
+  brakes: { ...BRAKE_CANDIDATES, alternatives: ['general_inspection'] },
   rotor_front: ROTOR_CANDIDATES,
   rotor_rear: ROTOR_CANDIDATES,
   tire_front: TIRE_CANDIDATES,
   tire_rear: TIRE_CANDIDATES,
   drivetrain: {
-    maintenance: ['trace_drivetrain_click', 'clean_chain', 'clean_cassette', 'inspect_belt'],
-    // A sound does not show which part is worn, so the default is still to trace it.
-    replacement: ['trace_drivetrain_click', 'replace_chain', 'replace_cassette'],
-  },
-  motor: { maintenance: ['check_motor', 'damaged_battery'], replacement: [] },
-  other: {
-    maintenance: [
-      'general_inspection',
-      'check_motor',
-      'damaged_battery',
-      'trace_drivetrain_click',
-      'service_brake',
-    ],
+    maintenance: ['trace_drivetrain_click'],
     replacement: [],
+    alternatives: [
+      'clean_chain',
+      'replace_chain',
+      'clean_cassette',
+      'replace_cassette',
+      'inspect_belt',
+      'service_brake',
+      'check_motor',
+      'general_inspection',
+    ],
+  },
+  motor: {
+    maintenance: ['check_motor'],
+    replacement: [],
+    alternatives: ['damaged_battery', 'trace_drivetrain_click', 'general_inspection'],
+  },
+  other: {
+    maintenance: ['general_inspection'],
+    replacement: [],
+    alternatives: Object.values(PROCEDURES).map(({ id }) => id),
   },
 };
 
@@ -62,8 +72,8 @@ function filterProcedures(procedureIds: ProcedureId[], part: ScannedPart): Proce
 
 /** The procedures that the diagnosis model may select for this component and bike. Never empty. */
 export function listApplicableProcedures(part: ScannedPart): Procedure[] {
-  const { maintenance, replacement } = CANDIDATES_BY_COMPONENT[part.component];
-  return filterProcedures([...maintenance, ...replacement], part);
+  const { maintenance, replacement, alternatives = [] } = CANDIDATES_BY_COMPONENT[part.component];
+  return filterProcedures([...maintenance, ...replacement, ...alternatives], part);
 }
 
 function hasBatteryDamage({ wearLevel, safetyRisk, issues }: GuideInput): boolean {

@@ -7,6 +7,7 @@ import {
   CLEAN_ROTOR_STEP,
   COOL_BRAKE_STEP,
 } from './shared/brake-steps.js';
+import { CHECK_PAD_CLEARANCE_STEP, DISC_PAD_REPLACEMENT_STEPS } from './shared/disc-pad-steps.js';
 import { TOOLS } from './shared/tools.js';
 import { WHEEL_INSTALLATION_STEPS, WHEEL_REMOVAL_STEPS } from './shared/wheel-steps.js';
 
@@ -16,7 +17,7 @@ export const replaceRotor: Procedure = {
   summary: 'A thin or cracked rotor can break under hard braking. Fit a new one, with new pads.',
   indication: 'The rotor is cracked, deeply scored, badly bent or at its minimum thickness.',
   difficulty: 'hard',
-  estMinutes: 55,
+  estMinutes: 60,
   appliesTo: { brakeType: 'disc' },
   steps: [
     COOL_BRAKE_STEP,
@@ -31,6 +32,11 @@ export const replaceRotor: Procedure = {
       instruction: 'Get a rotor of the same diameter, thickness and mount as the original.',
       tip: 'The mount is either six bolts or a single centre lockring.',
       parts: ['Rotor to match, with new bolts or lockring'],
+    },
+    {
+      instruction: 'Get new pads for your caliper too.',
+      tip: 'Old pads are grooved to the old rotor and would spoil the new one.',
+      parts: ['Pair of disc pads for your caliper, with spring'],
     },
     ...WHEEL_REMOVAL_STEPS,
     {
@@ -52,14 +58,9 @@ export const replaceRotor: Procedure = {
       tools: [TOOLS.torqueWrench],
     },
     CLEAN_ROTOR_STEP,
-    {
-      instruction: 'Reset the pistons and fit new pads, as the brake’s manual shows.',
-      warning:
-        'Refit the pad pin and its clip. Old pads that are oily or grooved spoil a new rotor.',
-      tools: [TOOLS.tireLevers],
-      parts: ['Pair of disc pads for your caliper'],
-    },
+    ...DISC_PAD_REPLACEMENT_STEPS,
     ...WHEEL_INSTALLATION_STEPS,
+    CHECK_PAD_CLEARANCE_STEP,
     ...CENTRE_CALIPER_STEPS,
     CHECK_LEVER_STEP,
     ...BED_IN_STEPS,

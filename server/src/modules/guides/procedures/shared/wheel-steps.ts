@@ -21,7 +21,7 @@ export const WHEEL_REMOVAL_STEPS: ProcedureStep[] = [
     tip: 'Follow the cable from the axle to its plug. Pull the plug straight, without twisting.',
     warning:
       'The battery must be out first. Take care not to nick the cable when you cut its ties.',
-    tools: ['Side cutters'],
+    tools: ['Side cutters, for a wheel with a hub motor'],
     extraMinutes: 5,
   },
   {
@@ -47,20 +47,11 @@ export const WHEEL_REMOVAL_STEPS: ProcedureStep[] = [
   },
   {
     instruction: 'Lower the wheel out of the bike.',
-    warning: 'Never let the wheel hang by a cable.',
-  },
-  {
-    appliesTo: { brakeType: 'disc' },
-    instruction: 'Slide a pad spacer or clean folded card between the brake pads.',
-    warning: 'Do not pull the brake lever while the wheel is out.',
+    warning: 'Never let it hang by a cable, and do not pull the brake lever while it is out.',
   },
 ];
 
 export const WHEEL_INSTALLATION_STEPS: ProcedureStep[] = [
-  {
-    appliesTo: { brakeType: 'disc' },
-    instruction: 'Take the spacer out from between the brake pads.',
-  },
   {
     appliesTo: { wheelPosition: 'rear', driveType: 'chain' },
     instruction: 'Lay the chain over the smallest cog as you bring the wheel in.',
@@ -83,7 +74,7 @@ export const WHEEL_INSTALLATION_STEPS: ProcedureStep[] = [
   {
     appliesTo: { wheelPosition: 'rear', driveType: 'belt' },
     instruction: 'Set the belt’s tension and alignment as the bike’s manual shows.',
-    tools: ['Belt tension gauge or the belt maker’s app'],
+    tools: ['Tension gauge, for a belt drive'],
   },
   {
     instruction: 'Tighten the axle to the torque marked on it or given in the bike’s manual.',
