@@ -10,6 +10,7 @@ export * from './Callout';
 export * from './Card';
 export * from './Chip';
 export * from './ConfirmationModal';
+export * from './DiscardChangesModal';
 export * from './Divider';
 export * from './EmptyView';
 export * from './ErrorBoundary';
