@@ -6,6 +6,7 @@ import { browserConnectivity } from './browser/browserConnectivity';
 import { createBrowserMediaStorage } from './browser/browserMediaStorage';
 import { browserSystemSettings } from './browser/browserSystemSettings';
 import { getPreviewOption } from './browser/previewOptions';
+import { devBilling } from './devBilling';
 
 const isBrowser = Platform.OS === 'web';
 
@@ -17,7 +18,7 @@ function getApiUrl(): string {
 }
 
 export async function createDevServices(): Promise<AppServices> {
-  const services = createDeviceServices(getApiUrl());
+  const services = { ...createDeviceServices(getApiUrl()), billing: devBilling };
   if (!isBrowser) return services;
 
   return {

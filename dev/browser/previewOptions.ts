@@ -1,4 +1,11 @@
-export type PreviewOption = 'apiUrl' | 'isDevMenuHidden' | 'isOffline';
+export type PreviewOption =
+  | 'apiUrl'
+  | 'isDevMenuHidden'
+  | 'isOffline'
+  | 'billingOutcome'
+  | 'billingDelayMs'
+  | 'storeReceipt'
+  | 'installedReceipt';
 
 /** End-to-end tests configure the browser preview through localStorage. Null on a phone. */
 export function getPreviewOption(name: PreviewOption): string | null {

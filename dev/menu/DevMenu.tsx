@@ -5,7 +5,9 @@ import { createHttpClient } from '@/api/httpClient';
 import { AppText } from '@/components/shared';
 import type { AppServices } from '@/services/appServices';
 import { colors, spacing } from '@/theme';
+import { BillingSection } from './BillingSection';
 import { ModelScenarioSection } from './ModelScenarioSection';
+import { SignInLinkSection } from './SignInLinkSection';
 import { TestAccountSection } from './TestAccountSection';
 
 /** A bar below the app, so that it covers no content. */
@@ -29,7 +31,9 @@ export function DevMenu({ services }: { services: AppServices }): ReactElement {
         {isOpen && (
           <ScrollView style={styles.panel} contentContainerStyle={styles.sections}>
             <TestAccountSection http={http} />
+            <SignInLinkSection http={http} />
             <ModelScenarioSection http={http} />
+            <BillingSection />
           </ScrollView>
         )}
       </SafeAreaView>

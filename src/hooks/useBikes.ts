@@ -44,7 +44,7 @@ export function useCreateBike(): UseMutationResult<Bike, Error, BikeInput> {
         ...bikes.filter(({ id }) => id !== bike.id),
         bike,
       ]);
-      updatePreferences({ activeBikeId: bike.id });
+      updatePreferences({ activeBikeId: bike.id, isFirstRunComplete: true });
     },
   });
 }

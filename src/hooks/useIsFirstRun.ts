@@ -5,5 +5,7 @@ import { usePreferences } from './usePreferences';
 export function useIsFirstRun(): boolean {
   const [{ isFirstRunComplete }] = usePreferences();
   const bikes = useBikes().data;
-  return bikes?.length === 0 && !isFirstRunComplete;
+  // Sign-up stores false, so that a new rider does not see the tabs while the empty list loads.
+  if (!bikes) return isFirstRunComplete === false;
+  return bikes.length === 0 && !isFirstRunComplete;
 }

@@ -2,11 +2,13 @@ import { NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ReactElement } from 'react';
 import { ScanScreen } from '@/components/Analysis/ScanScreen';
+import { SignInLinkScreen } from '@/components/Auth/SignInLinkScreen';
 import { SignInScreen } from '@/components/Auth/SignInScreen';
 import { SignUpScreen } from '@/components/Auth/SignUpScreen';
 import { BatterySafetyScreen } from '@/components/BatterySafety/BatterySafetyScreen';
 import { BikeFormScreen } from '@/components/Bikes/BikeFormScreen';
 import { GuideScreen } from '@/components/Guide/GuideScreen';
+import { LegalScreen } from '@/components/Legal/LegalScreen';
 import { MeasurementScreen } from '@/components/Measurement/MeasurementScreen';
 import { PaywallScreen } from '@/components/Paywall/PaywallScreen';
 import { PhotoScanScreen } from '@/components/PhotoScan/PhotoScanScreen';
@@ -46,6 +48,11 @@ export function RootNavigator({ isSignedIn }: { isSignedIn: boolean }): ReactEle
             <Stack.Screen name="SignUp" component={SignUpScreen} />
           </>
         )}
+        {/* The key closes these screens when the rider signs in or out. */}
+        <Stack.Group navigationKey={isSignedIn ? 'signed-in' : 'signed-out'}>
+          <Stack.Screen name="SignInLink" component={SignInLinkScreen} />
+          <Stack.Screen name="Legal" component={LegalScreen} />
+        </Stack.Group>
       </Stack.Navigator>
     </NavigationContainer>
   );

@@ -4,6 +4,8 @@ import type { PartId } from './part';
 
 export type PaywallReason = 'quota' | 'sound' | 'forecast' | 'report' | 'upgrade';
 
+export type LegalDocumentId = 'terms' | 'privacy';
+
 export type TabParamList = {
   Home: undefined;
   History: undefined;
@@ -12,7 +14,9 @@ export type TabParamList = {
 
 export type RootStackParamList = {
   SignIn: undefined;
-  SignUp: undefined;
+  SignUp: { email: string };
+  SignInLink: { email?: string; isSent?: boolean };
+  Legal: { documentId: LegalDocumentId };
 
   Main: NavigatorScreenParams<TabParamList> | undefined;
   BikeForm: { bikeId?: string };

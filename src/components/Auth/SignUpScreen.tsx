@@ -1,6 +1,42 @@
 import type { ReactElement } from 'react';
-import { AppBar, Screen } from '@/components/shared';
+import { View } from 'react-native';
+import { LegalLinks } from '@/components/Legal/LegalLinks';
+import {
+  AppBar,
+  AppText,
+  Button,
+  FormContent,
+  Logo,
+  PageHeading,
+  Screen,
+} from '@/components/shared';
+import { useSignUp } from '@/hooks/useAuth';
+import { useCredentialsForm } from '@/hooks/useCredentialsForm';
+import { useIsShortScreen } from '@/hooks/useIsShortScreen';
+import type { RootScreenProps } from '@/types/navigation';
+import { CredentialsFields } from './CredentialsFields';
 
-export function SignUpScreen(): ReactElement {
-  return <Screen header={<AppBar title="Sign up" />}>{null}</Screen>;
+export function SignUpScreen({ navigation, route }: RootScreenProps<'SignUp'>): ReactElement {
+  const form = useCredentialsForm(useSignUp(), route.params.email);
+  const isShortScreen = useIsShortScreen();
+
+  return (
+    <Screen hasGradient header={<AppBar isBorderless onBack={navigation.goBack} />}>
+      <FormContent>
+        {!isShortScreen && <Logo size={56} />}
+        <PageHeading
+          title="Create your account"
+          message="Get free photo scans every month, each with its own repair guide."
+        />
+        <CredentialsFields form={form} isNewPassword />
+        <Button label="Sign up" isPending={form.isPending} onPress={form.submit} />
+        <View>
+          <AppText variant="caption" align="center">
+            By signing up you accept the Terms.
+          </AppText>
+          <LegalLinks />
+        </View>
+      </FormContent>
+    </Screen>
+  );
 }

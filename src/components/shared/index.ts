@@ -26,6 +26,7 @@ export * from './Logo';
 export * from './ModelConsentModal';
 export * from './OptionTile';
 export * from './OverflowMenu';
+export * from './PageHeading';
 export * from './PartGlyph';
 export * from './partGlyphs';
 export * from './PlanBadge';

@@ -1,0 +1,16 @@
+import type { ComponentProps, ReactElement } from 'react';
+import { TextField } from '@/components/shared';
+
+export function EmailField(props: Omit<ComponentProps<typeof TextField>, 'label'>): ReactElement {
+  return (
+    <TextField
+      label="E-mail"
+      inputMode="email"
+      autoComplete="email"
+      textContentType="username"
+      autoCapitalize="none"
+      autoCorrect={false}
+      {...props}
+    />
+  );
+}
