@@ -13,7 +13,7 @@ const candidateSchema = z.object({
   explanation: z.string(),
   check: z.string(),
   safetyRisk: z.enum(safetyRiskEnum.enumValues),
-  procedureId: z.string(),
+  procedureId: z.string().nullable(),
 });
 
 const soundDataSchema = z.object({

@@ -104,6 +104,19 @@ it('leaves out motor causes on a bike without a motor', () => {
   expect(titles.join()).not.toMatch(/motor/);
 });
 
+it.each([
+  ['other', 'unknown', 'Worn-out brake pads'],
+  ['drivetrain', 'braking', 'Worn-out brake pads'],
+  ['motor', 'pedalling', 'Worn motor gears or bearings'],
+])(
+  'includes the unsafe cause of grinding reported as %s and %s',
+  (component, noiseCondition, expectedTitle) => {
+    expect(selectTitles({ component, noiseCondition, soundPattern: 'broadband' })).toContain(
+      expectedTitle,
+    );
+  },
+);
+
 it('returns a candidate for every area, condition and pattern', () => {
   const reports = COMPONENTS_BY_KIND.audio.flatMap((component) =>
     noiseConditionEnum.enumValues.flatMap((noiseCondition) =>

@@ -13,6 +13,7 @@ import {
   type InputAudioTrack,
 } from 'mediabunny';
 import { ApiError } from '../../../http/errors.js';
+import { getSum } from './dsp/statistics.js';
 import { assertProvisionalDuration } from './duration-limits.js';
 
 /** The duration in a header is approximate. */
@@ -54,6 +55,7 @@ async function readPackets(track: InputAudioTrack): Promise<EncodedPacket[]> {
     packets.push(packet);
     endSec = packet.timestamp + packet.duration;
   }
+  assertProvisionalDuration(getSum(packets.map((packet) => packet.duration)));
   if (endSec < declaredDurationSec - DURATION_TOLERANCE_SEC) {
     throw new ApiError(
       'media_corrupt',

@@ -7,7 +7,7 @@ export const CHASSIS_CAUSES: NoiseCause[] = [
     check: 'Bounce the bike gently, find what moves and tighten it.',
     safetyRisk: 'caution',
     procedureId: 'general_inspection',
-    areas: ['other', 'drivetrain', 'motor'],
+    areas: ['other', 'drivetrain', 'brakes', 'motor'],
     conditions: ['coasting', 'pedalling'],
     patterns: ['irregular_clicks', 'broadband'],
   },

@@ -10,7 +10,7 @@ export const MOTOR_CAUSES: NoiseCause[] = [
     safetyRisk: 'safe',
     procedureId: 'check_motor',
     areas: ['motor', 'drivetrain'],
-    conditions: ['assist'],
+    conditions: ['assist', 'pedalling'],
     patterns: ['tonal'],
   },
   {
@@ -22,7 +22,7 @@ export const MOTOR_CAUSES: NoiseCause[] = [
     safetyRisk: 'unsafe',
     procedureId: 'check_motor',
     areas: ['motor', 'drivetrain'],
-    conditions: ['assist'],
+    conditions: ['assist', 'pedalling'],
     patterns: ['broadband', 'tonal', 'periodic_clicks', 'irregular_clicks'],
   },
   {
@@ -34,7 +34,7 @@ export const MOTOR_CAUSES: NoiseCause[] = [
     safetyRisk: 'unsafe',
     procedureId: 'check_motor',
     areas: ['motor'],
-    conditions: ['assist'],
+    conditions: ['assist', 'pedalling'],
     patterns: ['broadband', 'irregular_clicks'],
     appliesTo: { motorPosition: 'hub' },
   },
