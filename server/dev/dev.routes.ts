@@ -3,6 +3,7 @@ import { z } from 'zod';
 import { handleError } from '../src/http/error-handler.js';
 import { parseInput } from '../src/http/parse-input.js';
 import { componentSchema } from '../src/modules/scans/scans.schemas.js';
+import type { FakeMailer } from './fake-mailer.js';
 import type { FakeModel } from './fake-model/server.js';
 import { fakeModelSettingsSchema, SCENARIOS } from './fake-model/settings.js';
 import { renderSamplePhoto } from './sample-photos/sample-photos.js';
@@ -10,6 +11,7 @@ import type { TestAccount } from './test-accounts.js';
 
 interface DevRouterOptions {
   fakeModel: FakeModel;
+  mailer: FakeMailer;
   testAccounts: TestAccount[];
 }
 
@@ -19,7 +21,7 @@ const samplePhotoSchema = z.object({
 });
 
 /** The unauthenticated routes behind the app's dev menu, mounted at /dev. */
-export function createDevRouter({ fakeModel, testAccounts }: DevRouterOptions): Router {
+export function createDevRouter({ fakeModel, mailer, testAccounts }: DevRouterOptions): Router {
   const router = Router();
   router.use(express.json());
 
@@ -34,6 +36,10 @@ export function createDevRouter({ fakeModel, testAccounts }: DevRouterOptions): 
 
   router.get('/accounts', (_request, response) => {
     response.json(testAccounts);
+  });
+
+  router.get('/sign-in-links', (_request, response) => {
+    response.json(mailer.signInLinks);
   });
 
   router.get('/sample-photos/:component', async (request, response) => {

@@ -9,6 +9,7 @@ import { runCommand } from '../src/startup-error.js';
 import { loadDevConfig } from './config.js';
 import { createDatabaseIfAbsent } from './databases.js';
 import { createDevRouter } from './dev.routes.js';
+import { FakeMailer } from './fake-mailer.js';
 import { startFakeModel } from './fake-model/server.js';
 import { fakeReceiptVerifier } from './fake-receipt-verifier.js';
 import { seedDatabase } from './seed/seed.js';
@@ -21,9 +22,13 @@ await runCommand(async () => {
 
   await createDatabaseIfAbsent(config.DATABASE_URL);
   await migrateDatabase(config.DATABASE_URL, logger);
+  const mailer = new FakeMailer(({ email, url }) =>
+    console.log(`Sign-in link for ${email}: ${url}`),
+  );
   const dependencies = await openDependencies({
     config,
     logger,
+    mailer,
     receiptVerifier: fakeReceiptVerifier,
   });
   const shouldSeed = !process.argv.includes('--no-seed');
@@ -32,7 +37,7 @@ await runCommand(async () => {
 
   const app = express()
     .use(cors({ exposedHeaders: ['Retry-After'] }))
-    .use('/dev', createDevRouter({ fakeModel, testAccounts }))
+    .use('/dev', createDevRouter({ fakeModel, mailer, testAccounts }))
     .use(createApp(dependencies));
   const server = await startServer(app, dependencies);
   const shutdownSignal = waitForShutdownSignal();

@@ -38,7 +38,7 @@ export function createApp(dependencies: Dependencies): Express {
   app.use(AUTHENTICATED_PATHS, createAuthenticator(dependencies));
   app.use(express.json({ limit: MAX_JSON_SIZE }));
 
-  app.use(createAccountRouter());
+  app.use(createAccountRouter(dependencies));
   app.use(createAuthRouter(dependencies));
   app.use(createBikeRouter(dependencies));
   app.use(createGuideRouter(dependencies));

@@ -2,6 +2,7 @@ import type { Config } from './config.js';
 import { connectDatabase, type Database } from './db/client.js';
 import { JobQueue } from './infrastructure/job-queue.js';
 import type { Logger } from './infrastructure/logger.js';
+import type { Mailer } from './infrastructure/mailer.js';
 import { MediaStorage } from './infrastructure/media-storage.js';
 import { ModelClient } from './infrastructure/model-client.js';
 import { createRateLimiters, type RateLimiters } from './infrastructure/rate-limiter.js';
@@ -11,6 +12,7 @@ import type { ReceiptVerifier } from './modules/subscription/receipt-verifier.js
 interface EntryDependencies {
   config: Config;
   logger: Logger;
+  mailer: Mailer;
   /** null until store billing is wired in: POST /subscription then grants nothing. */
   receiptVerifier: ReceiptVerifier | null;
 }

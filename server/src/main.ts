@@ -2,13 +2,15 @@ import { createApp } from './app.js';
 import { parseConfig, productionConfigSchema } from './config.js';
 import { openDependencies } from './dependencies.js';
 import { createLogger } from './infrastructure/logger.js';
+import { createSmtpMailer } from './infrastructure/mailer.js';
 import { startServer, waitForShutdownSignal } from './server.js';
 import { runCommand } from './startup-error.js';
 
 await runCommand(async () => {
   const config = parseConfig(productionConfigSchema, process.env);
   const logger = createLogger(config.LOG_LEVEL);
-  const dependencies = await openDependencies({ config, logger, receiptVerifier: null });
+  const mailer = createSmtpMailer(config.SMTP_URL, config.MAIL_FROM);
+  const dependencies = await openDependencies({ config, logger, mailer, receiptVerifier: null });
 
   const server = await startServer(createApp(dependencies), dependencies);
   const shutdownSignal = waitForShutdownSignal();

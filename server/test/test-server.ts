@@ -3,6 +3,7 @@ import { existsSync } from 'node:fs';
 import express from 'express';
 import { middleware as createOpenApiValidator } from 'express-openapi-validator';
 import { afterAll, afterEach, beforeAll, expect, vi } from 'vitest';
+import { FakeMailer } from '../dev/fake-mailer.js';
 import { fakeReceiptVerifier } from '../dev/fake-receipt-verifier.js';
 import { createApp } from '../src/app.js';
 import { configSchema, parseConfig } from '../src/config.js';
@@ -24,6 +25,8 @@ interface TestServerOptions {
 
 /** The current test file's server: its dependencies, its url and the lines that it has logged. */
 export const testServer = {} as Dependencies & { url: string; logLines: string[] };
+
+export const fakeMailer = new FakeMailer();
 
 function createResponseValidator(violations: string[]) {
   return createOpenApiValidator({
@@ -55,6 +58,7 @@ export function setUpTestServer({ variables, createOverrides }: TestServerOption
     const dependencies = await openDependencies({
       config,
       logger,
+      mailer: fakeMailer,
       receiptVerifier: fakeReceiptVerifier,
       ...(await createOverrides?.()),
     });

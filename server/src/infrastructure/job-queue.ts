@@ -84,6 +84,15 @@ export class JobQueue {
     await this.boss.send(queueName, { scanId }, { startAfter: delaySec, retryLimit: 0 });
   }
 
+  /** Deletes the scans' jobs in every state. pg-boss has no call that selects jobs by their data. */
+  async deleteJobs(transaction: Transaction, scanIds: string[]): Promise<void> {
+    for (const table of ['pgboss.job', 'pgboss.archive']) {
+      await transaction.$client.query(`delete from ${table} where data->>'scanId' = any($1)`, [
+        scanIds,
+      ]);
+    }
+  }
+
   /** Makes this process fetch jobs now instead of at its next poll. */
   wakeWorker(queueName: QueueName): void {
     this.workers.get(queueName)?.wake();

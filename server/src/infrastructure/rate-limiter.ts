@@ -1,7 +1,7 @@
-import { getTableName } from 'drizzle-orm';
+import { getTableName, inArray, sql } from 'drizzle-orm';
 import { RateLimiterPostgres, RateLimiterRes } from 'rate-limiter-flexible';
 import type { Config } from '../config.js';
-import type { Database } from '../db/client.js';
+import type { Database, Queryable } from '../db/client.js';
 import { rateLimits } from '../db/schema/index.js';
 import { RateLimitError } from '../http/errors.js';
 import { hashSha256 } from './hash.js';
@@ -9,7 +9,12 @@ import { hashSha256 } from './hash.js';
 const QUARTER_HOUR_SEC = 15 * 60;
 const HOUR_SEC = 60 * 60;
 
-/** A counter per key. Keys are stored as hashes, because they contain e-mail and IP addresses. */
+/** Each part is hashed, because parts are e-mail and IP addresses. The first is the key's owner. */
+function createKey(keyParts: string[]): string {
+  return keyParts.map(hashSha256).join(':');
+}
+
+/** A counter per key, stored as `<name>:<key>`. */
 class RateLimiter {
   private readonly counters: RateLimiterPostgres;
 
@@ -25,17 +30,22 @@ class RateLimiter {
   }
 
   /** Counts one request, and throws RateLimitError when that exceeds the limit. */
-  async consume(key: string): Promise<void> {
+  async consume(...keyParts: string[]): Promise<void> {
     try {
-      await this.counters.consume(hashSha256(key));
+      await this.counters.consume(createKey(keyParts));
     } catch (error) {
       if (!(error instanceof RateLimiterRes)) throw error;
       throw new RateLimitError(Math.max(1, Math.ceil(error.msBeforeNext / 1000)));
     }
   }
 
-  async reset(key: string): Promise<void> {
-    await this.counters.delete(hashSha256(key));
+  /** Undoes one consume(). */
+  async refund(...keyParts: string[]): Promise<void> {
+    await this.counters.reward(createKey(keyParts));
+  }
+
+  async reset(...keyParts: string[]): Promise<void> {
+    await this.counters.delete(createKey(keyParts));
   }
 }
 
@@ -44,6 +54,8 @@ export interface RateLimiters {
   authRequests: RateLimiter;
   /** Per e-mail address and client address. */
   failedLogins: RateLimiter;
+  /** Per userId. */
+  failedPasswordChanges: RateLimiter;
   /** Per e-mail address. */
   signInLinks: RateLimiter;
   /** Analyses and guide regenerations, per userId. */
@@ -54,7 +66,15 @@ export function createRateLimiters(db: Database, config: Config): RateLimiters {
   return {
     authRequests: new RateLimiter(db, 'auth', config.AUTH_REQUEST_LIMIT, QUARTER_HOUR_SEC),
     failedLogins: new RateLimiter(db, 'login', 10, QUARTER_HOUR_SEC),
+    failedPasswordChanges: new RateLimiter(db, 'password', 10, QUARTER_HOUR_SEC),
     signInLinks: new RateLimiter(db, 'link', 5, HOUR_SEC),
     modelRequests: new RateLimiter(db, 'model', 120, HOUR_SEC),
   };
+}
+
+/** Deletes the counters, of every limiter, whose first key part is one of `owners`. */
+export async function deleteRateLimits(db: Queryable, owners: string[]): Promise<void> {
+  await db
+    .delete(rateLimits)
+    .where(inArray(sql`split_part(${rateLimits.key}, ':', 2)`, owners.map(hashSha256)));
 }

@@ -37,13 +37,12 @@ export async function logIn(
   clientAddress: string,
 ): Promise<AuthResponse> {
   // Counted before the check and reset on success, so that parallel guesses cannot pass the limit.
-  const rateLimitKey = `${email} ${clientAddress}`;
-  await rateLimiters.failedLogins.consume(rateLimitKey);
+  await rateLimiters.failedLogins.consume(email, clientAddress);
 
   const [user] = await db.select().from(users).where(eq(users.email, email));
   const isPasswordCorrect = await verifyPassword(user?.passwordHash ?? null, password);
   if (!user || !isPasswordCorrect) throw createCredentialsError();
-  await rateLimiters.failedLogins.reset(rateLimitKey);
+  await rateLimiters.failedLogins.reset(email, clientAddress);
 
   return runTransaction(db, async (transaction) => {
     // The password may have been changed or revoked while it was being verified.
