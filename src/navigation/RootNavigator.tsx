@@ -2,6 +2,7 @@ import { NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ReactElement } from 'react';
 import { ScanScreen } from '@/components/Analysis/ScanScreen';
+import { SignInLinkHandler } from '@/components/Auth/SignInLinkHandler';
 import { SignInLinkScreen } from '@/components/Auth/SignInLinkScreen';
 import { SignInScreen } from '@/components/Auth/SignInScreen';
 import { SignUpScreen } from '@/components/Auth/SignUpScreen';
@@ -13,6 +14,7 @@ import { MeasurementScreen } from '@/components/Measurement/MeasurementScreen';
 import { PaywallScreen } from '@/components/Paywall/PaywallScreen';
 import { PhotoScanScreen } from '@/components/PhotoScan/PhotoScanScreen';
 import { ServiceRecordFormScreen } from '@/components/ServiceRecords/ServiceRecordFormScreen';
+import { PasswordScreen } from '@/components/Settings/PasswordScreen';
 import { SoundScanScreen } from '@/components/SoundScan/SoundScanScreen';
 import { navigationTheme } from '@/theme';
 import type { RootStackParamList } from '@/types/navigation';
@@ -33,6 +35,7 @@ export function RootNavigator({ isSignedIn }: { isSignedIn: boolean }): ReactEle
             <Stack.Screen name="Scan" component={ScanScreen} />
             <Stack.Screen name="Guide" component={GuideScreen} />
             <Stack.Screen name="BatterySafety" component={BatterySafetyScreen} />
+            <Stack.Screen name="Password" component={PasswordScreen} />
             <Stack.Group screenOptions={TASK_SCREEN_OPTIONS}>
               <Stack.Screen name="BikeForm" component={BikeFormScreen} />
               <Stack.Screen name="PhotoScan" component={PhotoScanScreen} />
@@ -54,6 +57,7 @@ export function RootNavigator({ isSignedIn }: { isSignedIn: boolean }): ReactEle
           <Stack.Screen name="Legal" component={LegalScreen} />
         </Stack.Group>
       </Stack.Navigator>
+      <SignInLinkHandler isSignedIn={isSignedIn} />
     </NavigationContainer>
   );
 }

@@ -36,6 +36,8 @@ export type RootStackParamList = {
   Paywall: { reason: PaywallReason };
 
   BatterySafety: undefined;
+  /** `isReauthenticated` follows a link sign-in, which replaces the current password. */
+  Password: { isReauthenticated: boolean } | undefined;
 };
 
 export type RootScreenProps<RouteName extends keyof RootStackParamList> = NativeStackScreenProps<

@@ -1,0 +1,40 @@
+import type { ReactElement } from 'react';
+import { Callout, ConfirmationModal } from '@/components/shared';
+import { useSignOut } from '@/hooks/useAccount';
+import { useActiveSession } from '@/hooks/useActiveSession';
+import type { LinkAuthResponse } from '@/types/api';
+
+interface SwitchAccountModalProps {
+  auth: LinkAuthResponse;
+  onSwitch: (auth: LinkAuthResponse) => void;
+  onCancel: () => void;
+}
+
+export function SwitchAccountModal({
+  auth,
+  onSwitch,
+  onCancel,
+}: SwitchAccountModalProps): ReactElement {
+  const { email } = useActiveSession();
+  const { dataLossWarning, signOut } = useSignOut();
+
+  return (
+    <ConfirmationModal
+      isVisible
+      icon="account-switch-outline"
+      title="Switch account?"
+      message={`This link is for ${auth.user.email}. Switching signs you out of ${email}.`}
+      confirmLabel="Switch account"
+      onConfirm={() => void signOut().then(() => onSwitch(auth))}
+      onCancel={onCancel}
+    >
+      {dataLossWarning && <Callout tone="watch" message={dataLossWarning} />}
+      {auth.passwordRevoked && (
+        <Callout
+          tone="neutral"
+          message="Opening the link removed that account’s old password. You can set a new one after switching."
+        />
+      )}
+    </ConfirmationModal>
+  );
+}
