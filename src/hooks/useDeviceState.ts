@@ -20,3 +20,7 @@ export function useDeviceStateListeners(connectivity: Connectivity): void {
 export function useIsOnline(): boolean {
   return useSyncExternalStore(onlineManager.subscribe, () => onlineManager.isOnline());
 }
+
+export function useIsAppInForeground(): boolean {
+  return useSyncExternalStore(focusManager.subscribe, () => focusManager.isFocused());
+}

@@ -7,6 +7,7 @@ import { HomeScreen } from '@/components/Home/HomeScreen';
 import { SettingsScreen } from '@/components/Settings/SettingsScreen';
 import { TabBarIcon, type IconName } from '@/components/shared';
 import { useIsFirstRun } from '@/hooks/useIsFirstRun';
+import { usePendingPhotoRecovery } from '@/hooks/usePhotoLibrary';
 import { colors, typography } from '@/theme';
 import type { TabParamList } from '@/types/navigation';
 
@@ -21,6 +22,7 @@ const TAB_ICONS: Record<keyof TabParamList, IconName> = {
 
 export function MainTabs(): ReactElement {
   const insets = useSafeAreaInsets();
+  usePendingPhotoRecovery();
   if (useIsFirstRun()) return <FirstBikeScreen />;
 
   return (

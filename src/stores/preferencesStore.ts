@@ -1,3 +1,4 @@
+import type { BikePart } from '@/types/part';
 import { createPersistedStore } from './createPersistedStore';
 
 export interface Preferences {
@@ -5,6 +6,8 @@ export interface Preferences {
   /** The rider agreed to photos and recordings being sent to an AI model. */
   hasModelConsent?: boolean;
   isFirstRunComplete?: boolean;
+  /** The part for which the photo library was last opened. */
+  photoLibraryTarget?: BikePart;
 }
 
 export const usePreferencesStore = createPersistedStore<{

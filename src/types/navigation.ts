@@ -21,7 +21,8 @@ export type RootStackParamList = {
   Main: NavigatorScreenParams<TabParamList> | undefined;
   BikeForm: { bikeId?: string };
 
-  PhotoScan: { bikeId: string; partId?: PartId };
+  /** With `photoUri`, starts at the preview of that photo. */
+  PhotoScan: { bikeId: string; partId?: PartId; photoUri?: string };
 
   SoundScan: { bikeId: string; partId?: PartId };
 

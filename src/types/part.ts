@@ -8,3 +8,8 @@ export interface PartFields {
   component: Component;
   wheelPosition: WheelPosition | null;
 }
+
+export interface BikePart {
+  bikeId: string;
+  partId: PartId;
+}

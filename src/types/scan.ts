@@ -1,4 +1,4 @@
-import type { ErrorCode, NoiseCondition, SafetyRisk, ScanSummary, WearLevel } from './api';
+import type { ErrorCode, NoiseCondition, SafetyRisk, Scan, ScanSummary, WearLevel } from './api';
 import type { PartFields } from './part';
 
 export type ClientErrorCode = 'network_error' | 'unexpected_error' | 'storage_full' | 'media_lost';
@@ -27,3 +27,4 @@ export interface DoneScanFields {
 }
 
 export type DoneScanSummary = ScanSummary & DoneScanFields;
+export type DoneScan = Scan & DoneScanFields;

@@ -4,7 +4,7 @@ import { getPartId, isWearPart } from './parts';
 import { isScanDone } from './scans';
 
 /** Whether the record is a sufficient repair of what the scan found. */
-export function isScanResolvedBy(scan: ScanSummary, record: ServiceRecord): boolean {
+export function isScanResolvedBy(scan: ScanSummary, record: Omit<ServiceRecord, 'id'>): boolean {
   if (record.performedAt <= scan.createdAt) return false;
 
   if (record.scanId === scan.id) {

@@ -1,0 +1,65 @@
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { ScanPhoto } from '@/components/Result/ScanPhoto';
+import {
+  AppText,
+  Card,
+  EmptyView,
+  Screen,
+  ScrollContent,
+  type IconName,
+} from '@/components/shared';
+import { colors } from '@/theme';
+import type { ScanKind } from '@/types/api';
+
+// On a shorter screen, the photo would push the reason out of view.
+const MIN_HEIGHT_WITH_PHOTO = 700;
+
+interface FailureLayoutProps {
+  header: ReactNode;
+  footer: ReactNode;
+  scan: { id: string; kind: ScanKind };
+  icon: IconName;
+  title: string;
+  reason: string;
+  /** What the failure means for the rider's quota or media. */
+  remark: string | null;
+}
+
+export function FailureLayout({
+  header,
+  footer,
+  scan,
+  icon,
+  title,
+  reason,
+  remark,
+}: FailureLayoutProps): ReactElement {
+  const { height } = useWindowDimensions();
+
+  return (
+    <Screen header={header} footer={footer}>
+      <ScrollContent contentContainerStyle={styles.content}>
+        <View>
+          {scan.kind === 'photo' && height >= MIN_HEIGHT_WITH_PHOTO && (
+            <Card isFlush>
+              <ScanPhoto scanId={scan.id} style={styles.photo} />
+            </Card>
+          )}
+          <EmptyView icon={icon} tone="watch" title={title} message={reason}>
+            {remark && (
+              <AppText color={colors.textSecondary} align="center">
+                {remark}
+              </AppText>
+            )}
+          </EmptyView>
+        </View>
+      </ScrollContent>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { justifyContent: 'center', paddingBottom: 0 },
+  photo: { height: 190 },
+});

@@ -1,0 +1,38 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { AppText, Card, WearBadge, WearGauge } from '@/components/shared';
+import { colors, spacing } from '@/theme';
+import type { DoneScan } from '@/types/scan';
+import { SAFETY_RISK_LABELS } from '@/utils/labels';
+import { ResultPhoto } from './ResultPhoto';
+
+export function SummaryCard({ scan }: { scan: DoneScan }): ReactElement {
+  return (
+    <Card isFlush>
+      {scan.kind === 'photo' && <ResultPhoto scanId={scan.id} />}
+      <View style={styles.body}>
+        <View style={styles.gaugeRow}>
+          <WearGauge score={scan.wearScore} size={112} />
+          <View style={styles.risk}>
+            <WearBadge level={scan.wearLevel} />
+            <AppText variant="title" role="heading">
+              {SAFETY_RISK_LABELS[scan.safetyRisk]}
+            </AppText>
+            {scan.safetyRisk === 'safe' && (
+              <AppText variant="caption">
+                {scan.kind === 'audio' ? 'This noise' : 'This part'} only, not the whole bike.
+              </AppText>
+            )}
+          </View>
+        </View>
+        <AppText color={colors.textSecondary}>{scan.safetySummary}</AppText>
+      </View>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  body: { gap: spacing.md, padding: spacing.lg },
+  gaugeRow: { flexDirection: 'row', alignItems: 'center', gap: spacing.lg },
+  risk: { flex: 1, gap: 6 },
+});
