@@ -185,6 +185,7 @@ describe('the guide job', () => {
   it.each([
     ['scan', (scan) => `/scans/${scan.id}`],
     ['bike', (scan) => `/bikes/${scan.bikeId}`],
+    ['account', () => '/account'],
   ])(
     'ends without a guide or an error when the %s is deleted meanwhile',
     async (_name, getPath) => {
