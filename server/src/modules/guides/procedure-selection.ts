@@ -44,6 +44,8 @@ const CANDIDATES_BY_COMPONENT: Record<Component, ProcedureCandidates> = {
       'replace_cassette',
       'inspect_belt',
       'service_brake',
+      'replace_disc_pads',
+      'replace_rim_pads',
       'check_motor',
       'general_inspection',
     ],
@@ -51,7 +53,14 @@ const CANDIDATES_BY_COMPONENT: Record<Component, ProcedureCandidates> = {
   motor: {
     maintenance: ['check_motor'],
     replacement: [],
-    alternatives: ['damaged_battery', 'trace_drivetrain_click', 'general_inspection'],
+    alternatives: [
+      'damaged_battery',
+      'trace_drivetrain_click',
+      'service_brake',
+      'replace_disc_pads',
+      'replace_rim_pads',
+      'general_inspection',
+    ],
   },
   other: {
     maintenance: ['general_inspection'],
