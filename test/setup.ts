@@ -17,6 +17,8 @@ beforeEach(async () => {
 
 afterEach(() => {
   cleanup();
-  nock.abortPendingRequests();
   nock.cleanAll();
 });
+
+// The http module is shared by the test files of a worker, and each file has its own nock.
+afterAll(() => nock.restore());

@@ -17,14 +17,20 @@ function splitIntoChunks(value: string): string[] {
   return chunks;
 }
 
-function getChunkKey(key: string, index: number): string {
-  return `${key}${CHUNK_SEPARATOR}${index}`;
+function getChunkKey(key: string, suffix: number | 'count'): string {
+  return `${key}${CHUNK_SEPARATOR}${suffix}`;
 }
 
 function joinChunks(key: string, chunksByKey: Map<string, string | null>): string {
-  const chunks: string[] = [];
-  for (let chunk; (chunk = chunksByKey.get(getChunkKey(key, chunks.length)));) chunks.push(chunk);
-  return chunks.join('');
+  const length = Number(chunksByKey.get(getChunkKey(key, 'count')));
+  return Array.from({ length }, (_, index) => chunksByKey.get(getChunkKey(key, index))).join('');
+}
+
+function writeChunks(key: string, chunks: string[]): Promise<void> {
+  return AsyncStorage.multiSet([
+    ...chunks.map((chunk, index): [string, string] => [getChunkKey(key, index), chunk]),
+    [getChunkKey(key, 'count'), String(chunks.length)],
+  ]);
 }
 
 async function findStorageKeys(prefix: string): Promise<string[]> {
@@ -46,11 +52,7 @@ export function createChunkedStorage(prefix: string): PersisterStorage {
   return {
     entries: () => readEntries(prefix),
     getItem: async (key) => (await readEntries(key + CHUNK_SEPARATOR))[0]?.[1],
-    // The empty last chunk ends the value, which hides the chunks of a longer earlier value.
-    setItem: (key, value) =>
-      AsyncStorage.multiSet(
-        [...splitIntoChunks(value), ''].map((chunk, index) => [getChunkKey(key, index), chunk]),
-      ),
+    setItem: (key, value) => writeChunks(key, splitIntoChunks(value)),
     removeItem: (key) => removeStorageKeys(key + CHUNK_SEPARATOR),
   };
 }
