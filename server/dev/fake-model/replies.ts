@@ -6,6 +6,9 @@ import type { FakeModelRequest } from './protocol.js';
 import type { FakeModelSettings } from './settings.js';
 import { createSoundDiagnosis } from './sound-diagnosis.js';
 
+export const UNRECOGNISED_PHOTO_REASON =
+  "We couldn't find that part in the photo. Move closer so it fills the frame.";
+
 function createUnrecognisedReply(unrecognisedReason: string): DiagnosisReply {
   return {
     recognised: false,
@@ -23,9 +26,7 @@ function createPhotoReply(
   settings: FakeModelSettings,
 ): DiagnosisReply {
   if (settings.scenario === 'unrecognised') {
-    return createUnrecognisedReply(
-      "We couldn't find that part in the photo. Move closer so it fills the frame.",
-    );
+    return createUnrecognisedReply(UNRECOGNISED_PHOTO_REASON);
   }
   const diagnosis = createPhotoDiagnosis(data, selectCondition(settings, imageUrl));
   return { recognised: true, unrecognisedReason: null, ...diagnosis };

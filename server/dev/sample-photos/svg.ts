@@ -1,5 +1,7 @@
-const PHOTO_WIDTH = 1280;
-const PHOTO_HEIGHT = 960;
+const SCENE_WIDTH = 1280;
+const SCENE_HEIGHT = 960;
+/** Enough for a phone's screen; the seed's duration grows with the pixel count. */
+const PIXELS_PER_UNIT = 0.75;
 
 /** Returns SVG elements around the origin, the photo's centre. wear runs from 0 (new) to 1. */
 export type PartDrawing = (wear: number) => string;
@@ -28,8 +30,9 @@ export function drawBolt(x: number, y: number, radius: number): string {
 }
 
 export function drawScene(part: string): string {
-  const viewport = `x="${-PHOTO_WIDTH / 2}" y="${-PHOTO_HEIGHT / 2}" width="${PHOTO_WIDTH}" height="${PHOTO_HEIGHT}"`;
-  return `<svg xmlns="http://www.w3.org/2000/svg" width="${PHOTO_WIDTH}" height="${PHOTO_HEIGHT}">
+  const viewport = `x="${-SCENE_WIDTH / 2}" y="${-SCENE_HEIGHT / 2}" width="${SCENE_WIDTH}" height="${SCENE_HEIGHT}"`;
+  return `<svg xmlns="http://www.w3.org/2000/svg" viewBox="0 0 ${SCENE_WIDTH} ${SCENE_HEIGHT}"
+    width="${SCENE_WIDTH * PIXELS_PER_UNIT}" height="${SCENE_HEIGHT * PIXELS_PER_UNIT}">
     <defs>
       <radialGradient id="backdrop" cx=".3" cy=".18" r=".95">
         <stop stop-color="#6d7367"/><stop offset=".55" stop-color="#3a3f37"/><stop offset="1" stop-color="#191b18"/>
@@ -58,7 +61,7 @@ export function drawScene(part: string): string {
         <stop offset=".55" stop-opacity=".5"/><stop offset="1" stop-opacity="0"/>
       </radialGradient>
     </defs>
-    <g transform="translate(${PHOTO_WIDTH / 2} ${PHOTO_HEIGHT / 2})">
+    <g transform="translate(${SCENE_WIDTH / 2} ${SCENE_HEIGHT / 2})">
       <rect ${viewport} fill="url(#backdrop)"/>
       ${part}
       <rect ${viewport} fill="url(#vignette)"/>

@@ -49,7 +49,7 @@ export async function generateGuide(
 
 /** Per step, the latest updatedAt wins. An id that is not a step of this guide is ignored. */
 export async function updateStepCompletion(
-  { db }: Dependencies,
+  { db }: Pick<Dependencies, 'db'>,
   userId: string,
   guideId: string,
   completions: StepCompletion[],
