@@ -12,15 +12,13 @@ export async function createSession(
 ): Promise<string> {
   const token = createToken();
   const now = new Date();
-  await db
-    .insert(sessions)
-    .values({
-      tokenHash: hashSha256(token),
-      userId,
-      signInMethod,
-      createdAt: now,
-      lastUsedAt: now,
-    });
+  await db.insert(sessions).values({
+    tokenHash: hashSha256(token),
+    userId,
+    signInMethod,
+    createdAt: now,
+    lastUsedAt: now,
+  });
   return token;
 }
 

@@ -1,0 +1,62 @@
+import { expect, it } from 'vitest';
+import { buildScanResult } from './scan-result.js';
+
+function buildResultWith(overrides: object) {
+  return buildScanResult({
+    wearScore: 20,
+    safetyRisk: 'safe',
+    safetySummary: 'Fine to ride.',
+    issues: [{ title: 'No wear', explanation: 'The links are clean.', confidence: 'high' }],
+    actionItems: [{ text: 'Keep riding.', urgency: 'keep_riding' }],
+    ...overrides,
+  });
+}
+
+it.each([
+  [0, 'good'],
+  [39, 'good'],
+  [40, 'watch'],
+  [69, 'watch'],
+  [70, 'danger'],
+  [100, 'danger'],
+])('maps wearScore %i to wearLevel %s', (wearScore, wearLevel) => {
+  expect(buildResultWith({ wearScore }).wearLevel).toBe(wearLevel);
+});
+
+it('keeps safetyRisk safe below the danger score', () => {
+  expect(buildResultWith({ wearScore: 69 }).safetyRisk).toBe('safe');
+});
+
+it('keeps safetyRisk unsafe at any score', () => {
+  expect(buildResultWith({ wearScore: 5, safetyRisk: 'unsafe' }).safetyRisk).toBe('unsafe');
+});
+
+it('raises safetyRisk from safe to caution when an action item is replace_now', () => {
+  const result = buildResultWith({
+    actionItems: [{ text: 'Replace it.', urgency: 'replace_now' }],
+  });
+
+  expect(result.safetyRisk).toBe('caution');
+});
+
+it("replaces the model's safetySummary when safetyRisk is raised", () => {
+  expect(buildResultWith({ wearScore: 70 }).safetySummary).toContain('Ride gently');
+});
+
+it('replaces advice to keep riding with a repair when safetyRisk is unsafe', () => {
+  const { actionItems } = buildResultWith({ safetyRisk: 'unsafe' });
+
+  expect(actionItems.map((item) => item.urgency)).toEqual(['service_soon']);
+});
+
+it('adds no action item when the model already asks for a repair', () => {
+  const actionItems = [{ text: 'Replace it.', urgency: 'replace_now' }];
+
+  expect(buildResultWith({ wearScore: 90, actionItems }).actionItems).toEqual(actionItems);
+});
+
+it('truncates the headline to 80 code points', () => {
+  const issues = [{ title: '🚲'.repeat(90), explanation: 'Seen.', confidence: 'low' }];
+
+  expect(buildResultWith({ issues }).headline).toBe(`${'🚲'.repeat(79)}…`);
+});
