@@ -1,5 +1,6 @@
 export * from './fake-model.js';
 export * from './test-guides.js';
+export * from './second-process.js';
 export * from './test-photos.js';
 export * from './test-scans.js';
 export * from './test-server.js';

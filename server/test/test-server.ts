@@ -23,8 +23,12 @@ interface TestServerOptions {
   createOverrides?: () => Partial<Dependencies> | Promise<Partial<Dependencies>>;
 }
 
-/** The current test file's server: its dependencies, its url and the lines that it has logged. */
-export const testServer = {} as Dependencies & { url: string; logLines: string[] };
+/** The current test file's server: its dependencies, url, variables and logged lines. */
+export const testServer = {} as Dependencies & {
+  url: string;
+  variables: Record<string, string>;
+  logLines: string[];
+};
 
 export const fakeMailer = new FakeMailer();
 
@@ -67,6 +71,7 @@ export function setUpTestServer({ variables, createOverrides }: TestServerOption
     server = await startServer(app, dependencies);
     Object.assign(testServer, dependencies, {
       url: `http://127.0.0.1:${server.port}`,
+      variables: environment.variables,
       logLines: [],
     });
   });
