@@ -32,7 +32,7 @@ export type RootStackParamList = {
   Scan: { scanId: string };
 
   Guide: { scanId: string };
-  ServiceRecordForm: { bikeId: string; partId: PartId; scanId?: string };
+  ServiceRecordForm: { bikeId: string; partId: PartId; scanId?: string; recordId?: string };
 
   Paywall: { reason: PaywallReason };
 

@@ -3,7 +3,7 @@ import { formatCount } from './text';
 
 type DateInput = string | number | Date;
 
-function formatDate(date: DateInput, options: Intl.DateTimeFormatOptions): string {
+export function formatDate(date: DateInput, options: Intl.DateTimeFormatOptions): string {
   return new Intl.DateTimeFormat(undefined, options).format(new Date(date));
 }
 
@@ -15,6 +15,11 @@ export function formatDay(date: DateInput, now: Date = new Date()): string {
     month: 'short',
     year: isCurrentYear ? undefined : 'numeric',
   });
+}
+
+/** "6 Jan", for use where the year is already shown. */
+export function formatShortDay(date: DateInput): string {
+  return formatDate(date, { day: 'numeric', month: 'short' });
 }
 
 /** "1 February". */

@@ -1,4 +1,10 @@
-import type { Confidence, SafetyRisk, ServiceAction, Urgency } from '@/types/api';
+import type { Confidence, SafetyRisk, ServiceAction, Urgency, WearLevel } from '@/types/api';
+
+export const WEAR_LEVEL_LABELS: Record<WearLevel, string> = {
+  good: 'Good',
+  watch: 'Watch',
+  danger: 'Danger',
+};
 
 export const SAFETY_RISK_LABELS: Record<SafetyRisk, string> = {
   safe: 'Safe',

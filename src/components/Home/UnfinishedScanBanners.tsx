@@ -1,5 +1,7 @@
-import type { ReactElement } from 'react';
-import { Callout, type IconName } from '@/components/shared';
+import { type ReactElement, useState } from 'react';
+import { ScanRow } from '@/components/History/ScanRow';
+import { BottomSheet, Callout, Card, type IconName } from '@/components/shared';
+import { useBike } from '@/hooks/useBikes';
 import { useIsOnline } from '@/hooks/useDeviceState';
 import { useRootNavigation } from '@/hooks/useRootNavigation';
 import type { ScanHistory } from '@/hooks/useScanHistory';
@@ -9,29 +11,51 @@ import type { QueuedScan } from '@/types/scan';
 import { getPartId, getPartLabel } from '@/utils/parts';
 import { formatCount, joinDetails } from '@/utils/text';
 
+type UnfinishedScan = ScanSummary | QueuedScan;
+
 interface ScanBannerProps {
   title: string;
   tone: Tone;
   icon: IconName;
-  scans: (ScanSummary | QueuedScan)[];
-  history: ScanHistory;
+  /** Must not be empty. */
+  scans: UnfinishedScan[];
 }
 
-function ScanBanner({ scans, history, ...calloutProps }: ScanBannerProps): ReactElement | null {
+/** Opens a single scan directly, and a list of several. */
+function ScanBanner({ scans, ...calloutProps }: ScanBannerProps): ReactElement {
   const navigation = useRootNavigation();
-  const [scan] = scans;
-  if (!scan) return null;
-  const bike = history.bikes.find(({ id }) => id === scan.bikeId);
+  const [isSheetVisible, setIsSheetVisible] = useState(false);
+  const onlyScan = scans.length === 1 ? scans[0] : undefined;
+  const bike = useBike(onlyScan?.bikeId);
+
+  function openScan({ id }: UnfinishedScan): void {
+    setIsSheetVisible(false);
+    navigation.navigate('Scan', { scanId: id });
+  }
+
   return (
-    <Callout
-      {...calloutProps}
-      message={
-        scans.length > 1
-          ? formatCount(scans.length, 'scan')
-          : joinDetails(getPartLabel(getPartId(scan), bike), bike?.nickname)
-      }
-      onPress={() => navigation.navigate('Scan', { scanId: scan.id })}
-    />
+    <>
+      <Callout
+        {...calloutProps}
+        message={
+          onlyScan
+            ? joinDetails(getPartLabel(getPartId(onlyScan), bike), bike?.nickname)
+            : formatCount(scans.length, 'scan')
+        }
+        onPress={() => (onlyScan ? openScan(onlyScan) : setIsSheetVisible(true))}
+      />
+      <BottomSheet
+        isVisible={isSheetVisible}
+        title="Unfinished scans"
+        onClose={() => setIsSheetVisible(false)}
+      >
+        {scans.map((scan) => (
+          <Card key={scan.id} isFlush>
+            <ScanRow scan={scan} isBikeNamed onPress={() => openScan(scan)} />
+          </Card>
+        ))}
+      </BottomSheet>
+    </>
   );
 }
 
@@ -46,20 +70,22 @@ export function UnfinishedScanBanners({ history }: { history: ScanHistory }): Re
 
   return (
     <>
-      <ScanBanner
-        title="Couldn’t be analysed"
-        tone="watch"
-        icon="alert-circle-outline"
-        scans={refusedScans}
-        history={history}
-      />
-      <ScanBanner
-        title={isOnline ? 'Analysis in progress' : 'Will analyse when online'}
-        tone="accent"
-        icon={isOnline ? 'progress-clock' : 'cloud-off-outline'}
-        scans={pendingScans}
-        history={history}
-      />
+      {refusedScans.length > 0 && (
+        <ScanBanner
+          title="Couldn’t be analysed"
+          tone="watch"
+          icon="alert-circle-outline"
+          scans={refusedScans}
+        />
+      )}
+      {pendingScans.length > 0 && (
+        <ScanBanner
+          title={isOnline ? 'Analysis in progress' : 'Will analyse when online'}
+          tone="accent"
+          icon={isOnline ? 'progress-clock' : 'cloud-off-outline'}
+          scans={pendingScans}
+        />
+      )}
     </>
   );
 }

@@ -16,6 +16,7 @@ import { Icon } from './Icon';
 interface ListRowProps extends AccessibilityProps {
   title: string;
   subtitle?: string;
+  maxSubtitleLines?: number;
   titleColor?: Color;
   /** Usually an `IconBox` or a thumbnail. */
   leading?: ReactNode;
@@ -31,6 +32,7 @@ interface ListRowProps extends AccessibilityProps {
 export function ListRow({
   title,
   subtitle,
+  maxSubtitleLines,
   titleColor,
   leading,
   trailing,
@@ -47,7 +49,11 @@ export function ListRow({
           <AppText variant="bodyMedium" color={titleColor}>
             {title}
           </AppText>
-          {subtitle ? <AppText variant="caption">{subtitle}</AppText> : null}
+          {subtitle ? (
+            <AppText variant="caption" numberOfLines={maxSubtitleLines}>
+              {subtitle}
+            </AppText>
+          ) : null}
         </View>
         {trailing}
       </View>

@@ -1,7 +1,9 @@
 import type { ReactElement, Ref } from 'react';
-import { RefreshControl, ScrollView, type ScrollViewProps, StyleSheet } from 'react-native';
+import { ScrollView, type ScrollViewProps, StyleSheet } from 'react-native';
 
-import { colors, spacing } from '@/theme';
+import { spacing } from '@/theme';
+
+import { ThemedRefreshControl } from './ThemedRefreshControl';
 
 interface ScrollContentProps extends ScrollViewProps {
   /** Enables pull to refresh. */
@@ -24,15 +26,7 @@ export function ScrollContent({
       indicatorStyle="white"
       contentContainerStyle={[styles.content, contentContainerStyle]}
       refreshControl={
-        onRefresh && (
-          <RefreshControl
-            refreshing={isRefreshing}
-            onRefresh={onRefresh}
-            tintColor={colors.accent}
-            colors={[colors.accent]}
-            progressBackgroundColor={colors.card}
-          />
-        )
+        onRefresh && <ThemedRefreshControl refreshing={isRefreshing} onRefresh={onRefresh} />
       }
       {...scrollViewProps}
     />

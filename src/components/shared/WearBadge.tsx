@@ -1,14 +1,15 @@
 import type { ReactElement } from 'react';
 
 import type { WearLevel } from '@/types/api';
+import { WEAR_LEVEL_LABELS } from '@/utils/labels';
 
 import { Badge } from './Badge';
 import type { IconName } from './Icon';
 
-const WEAR_BADGES: Record<WearLevel, { label: string; icon: IconName }> = {
-  good: { label: 'Good', icon: 'check-circle-outline' },
-  watch: { label: 'Watch', icon: 'eye-outline' },
-  danger: { label: 'Danger', icon: 'alert-outline' },
+const WEAR_ICONS: Record<WearLevel, IconName> = {
+  good: 'check-circle-outline',
+  watch: 'eye-outline',
+  danger: 'alert-outline',
 };
 
 interface WearBadgeProps {
@@ -16,5 +17,5 @@ interface WearBadgeProps {
 }
 
 export function WearBadge({ level }: WearBadgeProps): ReactElement {
-  return <Badge tone={level} {...WEAR_BADGES[level]} />;
+  return <Badge tone={level} label={WEAR_LEVEL_LABELS[level]} icon={WEAR_ICONS[level]} />;
 }

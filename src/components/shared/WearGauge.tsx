@@ -9,15 +9,10 @@ import Animated, {
 import Svg, { Circle, Path } from 'react-native-svg';
 
 import { colors, durationsMs } from '@/theme';
+import { WEAR_BANDS } from '@/utils/wearBands';
 
 import { AppText } from './AppText';
 import { createArcPath } from './geometry';
-
-const BANDS = [
-  { minScore: 0, maxScore: 39, color: colors.good },
-  { minScore: 40, maxScore: 69, color: colors.watch },
-  { minScore: 70, maxScore: 100, color: colors.danger },
-];
 
 const VIEW_BOX = '0 0 120 120';
 const CENTER = { x: 60, y: 60 };
@@ -57,7 +52,7 @@ export function WearGauge({ score, size = 120 }: WearGaugeProps): ReactElement {
       style={[styles.gauge, { width: size, height: size * HEIGHT_RATIO }]}
     >
       <Svg width={size} height={size} viewBox={VIEW_BOX} style={styles.layer}>
-        {BANDS.map(({ minScore, maxScore, color }) => (
+        {WEAR_BANDS.map(({ level, minScore, maxScore }) => (
           <Path
             key={minScore}
             d={createArcPath(
@@ -67,7 +62,7 @@ export function WearGauge({ score, size = 120 }: WearGaugeProps): ReactElement {
               START_DEGREES + maxScore * DEGREES_PER_POINT - BAND_INSET_DEGREES,
             )}
             fill="none"
-            stroke={color}
+            stroke={colors[level]}
             strokeWidth={8}
             strokeLinecap="round"
             opacity={score >= minScore && score <= maxScore ? 1 : 0.35}
