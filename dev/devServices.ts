@@ -2,6 +2,8 @@ import Constants from 'expo-constants';
 import { Platform } from 'react-native';
 import type { AppServices } from '@/services/appServices';
 import { createDeviceServices } from '@/services/deviceServices';
+import { browserAudioPlayback } from './browser/browserAudioPlayback';
+import { createBrowserAudioRecorder } from './browser/browserAudioRecorder';
 import { browserConnectivity } from './browser/browserConnectivity';
 import { createBrowserMediaStorage } from './browser/browserMediaStorage';
 import { browserSystemSettings } from './browser/browserSystemSettings';
@@ -23,6 +25,8 @@ export async function createDevServices(): Promise<AppServices> {
 
   return {
     ...services,
+    audioPlayback: browserAudioPlayback,
+    createAudioRecorder: () => createBrowserAudioRecorder(services.apiUrl),
     connectivity: browserConnectivity,
     mediaStorage: await createBrowserMediaStorage(),
     systemSettings: browserSystemSettings,

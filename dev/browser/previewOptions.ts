@@ -2,6 +2,7 @@ export type PreviewOption =
   | 'apiUrl'
   | 'isDevMenuHidden'
   | 'isOffline'
+  | 'isMicrophoneDenied'
   | 'billingOutcome'
   | 'billingDelayMs'
   | 'storeReceipt'

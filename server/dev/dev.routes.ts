@@ -1,3 +1,4 @@
+import { fileURLToPath } from 'node:url';
 import express, { Router } from 'express';
 import { z } from 'zod';
 import { handleError } from '../src/http/error-handler.js';
@@ -14,6 +15,8 @@ interface DevRouterOptions {
   mailer: FakeMailer;
   testAccounts: TestAccount[];
 }
+
+const SAMPLE_SOUND_DIRECTORY = fileURLToPath(new URL('sample-sounds', import.meta.url));
 
 const samplePhotoSchema = z.object({
   component: componentSchema,
@@ -46,6 +49,8 @@ export function createDevRouter({ fakeModel, mailer, testAccounts }: DevRouterOp
     const input = parseInput(samplePhotoSchema, { ...request.query, ...request.params });
     response.type('jpeg').send(await renderSamplePhoto(input.component, input.wearScore));
   });
+
+  router.use('/sample-sounds', express.static(SAMPLE_SOUND_DIRECTORY));
 
   router.use(handleError);
   return router;

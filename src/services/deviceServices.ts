@@ -1,4 +1,6 @@
 import type { AppServices } from './appServices';
+import { deviceAudioPlayback } from './audioPlayback';
+import { createDeviceAudioRecorder } from './audioRecorder';
 import { unavailableBillingService } from './billing';
 import { deviceConnectivity } from './connectivity';
 import { deviceMediaStorage } from './localMediaStorage';
@@ -7,6 +9,8 @@ import { deviceSystemSettings } from './systemSettings';
 export function createDeviceServices(apiUrl: string): AppServices {
   return {
     apiUrl,
+    audioPlayback: deviceAudioPlayback,
+    createAudioRecorder: createDeviceAudioRecorder,
     billing: unavailableBillingService,
     connectivity: deviceConnectivity,
     mediaStorage: deviceMediaStorage,

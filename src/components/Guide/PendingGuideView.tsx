@@ -1,11 +1,10 @@
-import { type ReactElement, useEffect, useState } from 'react';
+import type { ReactElement } from 'react';
 import { EmptyView, ErrorView, ScrollContent } from '@/components/shared';
+import { useAnalysisTimeout } from '@/hooks/useAnalysisTimeout';
 import { useIsOnline } from '@/hooks/useDeviceState';
 import { useGenerateGuide } from '@/hooks/useGuide';
 import { getErrorMessage } from '@/utils/errorMessages';
 import { GuideSkeleton } from './GuideSkeleton';
-
-const GENERATION_TIMEOUT_MS = 45_000;
 
 const GENERATING_STATUS = {
   title: 'Writing your guide…',
@@ -16,13 +15,7 @@ const GENERATING_STATUS = {
 export function PendingGuideView({ scanId }: { scanId: string }): ReactElement {
   const isOnline = useIsOnline();
   const generation = useGenerateGuide(scanId);
-  const [hasTimedOut, setHasTimedOut] = useState(false);
-
-  useEffect(() => {
-    if (!isOnline) return;
-    const timer = setTimeout(() => setHasTimedOut(true), GENERATION_TIMEOUT_MS);
-    return () => clearTimeout(timer);
-  }, [isOnline]);
+  const { isTimedOut } = useAnalysisTimeout();
 
   if (!isOnline) {
     return (
@@ -36,7 +29,7 @@ export function PendingGuideView({ scanId }: { scanId: string }): ReactElement {
     );
   }
 
-  if (!hasTimedOut || generation.isPending) return <GuideSkeleton status={GENERATING_STATUS} />;
+  if (!isTimedOut || generation.isPending) return <GuideSkeleton status={GENERATING_STATUS} />;
 
   return (
     <ScrollContent>

@@ -10,10 +10,10 @@ import {
   FieldMessage,
   FormContent,
   ModelConsentModal,
+  NoteField,
   PlanBadge,
   Screen,
   ScrollContent,
-  TextField,
 } from '@/components/shared';
 import { useModelConsent } from '@/hooks/useModelConsent';
 import { usePhotoSubmission } from '@/hooks/usePhotoSubmission';
@@ -26,8 +26,6 @@ import { getErrorMessage } from '@/utils/errorMessages';
 import { getPartId, getPartLabel } from '@/utils/parts';
 import { trimToNull } from '@/utils/text';
 import { getRemainingScanCount } from '@/utils/usage';
-
-const MAX_NOTE_LENGTH = 500;
 
 interface PreviewStepProps {
   bike: Bike;
@@ -128,15 +126,7 @@ export function PreviewStep({
             style={StyleSheet.absoluteFill}
           />
         </Card>
-        <TextField
-          multiline
-          label="Note (optional)"
-          placeholder="What have you noticed?"
-          value={note}
-          maxLength={MAX_NOTE_LENGTH}
-          counterLimit={MAX_NOTE_LENGTH}
-          onChangeText={onNoteChange}
-        />
+        <NoteField placeholder="What have you noticed?" value={note} onChangeText={onNoteChange} />
       </FormContent>
       <ModelConsentModal consent={consent} />
     </Screen>

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { AppText, Card, WearBadge, WearGauge } from '@/components/shared';
+import { RecordingSummary } from '@/components/SoundScan/RecordingSummary';
 import { colors, spacing } from '@/theme';
 import type { DoneScan } from '@/types/scan';
 import { SAFETY_RISK_LABELS } from '@/utils/labels';
@@ -11,6 +12,7 @@ export function SummaryCard({ scan }: { scan: DoneScan }): ReactElement {
     <Card isFlush>
       {scan.kind === 'photo' && <ResultPhoto scanId={scan.id} />}
       <View style={styles.body}>
+        {scan.kind === 'audio' && <RecordingSummary scan={scan} />}
         <View style={styles.gaugeRow}>
           <WearGauge score={scan.wearScore} size={112} />
           <View style={styles.risk}>

@@ -1,6 +1,13 @@
 import type { ReactElement } from 'react';
-import { AppBar, Screen } from '@/components/shared';
+import { DeletedBikeScreen } from '@/components/shared';
+import { useBike } from '@/hooks/useBikes';
+import type { RootScreenProps } from '@/types/navigation';
+import { getInitialArea } from './soundOptions';
+import { SoundScanFlow } from './SoundScanFlow';
 
-export function SoundScanScreen(): ReactElement {
-  return <Screen header={<AppBar title="Sound scan" />}>{null}</Screen>;
+export function SoundScanScreen({ route }: RootScreenProps<'SoundScan'>): ReactElement {
+  const bike = useBike(route.params.bikeId);
+
+  if (!bike) return <DeletedBikeScreen title="Sound scan" />;
+  return <SoundScanFlow bike={bike} initialArea={getInitialArea(route.params.partId)} />;
 }
