@@ -53,10 +53,13 @@ export function useUpdateBike(bikeId: string): UseMutationResult<Bike, Error, Bi
   const { http, queryClient } = useActiveSession();
   return useMutation({
     mutationFn: (input) => updateBike(http, bikeId, input),
-    onSuccess: (updatedBike) =>
-      updateCachedList<Bike>(queryClient, queryKeys.bikes, (bikes) =>
+    onSuccess: async (updatedBike) => {
+      await updateCachedList<Bike>(queryClient, queryKeys.bikes, (bikes) =>
         bikes.map((bike) => (bike.id === bikeId ? updatedBike : bike)),
-      ),
+      );
+      // The server replaces the guides that no longer fit the bike's brakes, drive or motor.
+      void queryClient.invalidateQueries({ queryKey: queryKeys.scanSummaries });
+    },
   });
 }
 
