@@ -1,14 +1,16 @@
 import { DarkTheme, type Theme } from '@react-navigation/native';
-import { configureFonts, MD3DarkTheme, type MD3Theme } from 'react-native-paper';
+import { configureFonts, DefaultTheme, type MD3Theme } from 'react-native-paper';
 
 import { colors } from './colors';
 import { fontFamilies } from './typography';
 
+// Paper's Babel plugin has no mapping for MD3DarkTheme, so importing it bundles every component.
 export const paperTheme: MD3Theme = {
-  ...MD3DarkTheme,
+  ...DefaultTheme,
+  dark: true,
   fonts: configureFonts({ config: { fontFamily: fontFamilies.regular, letterSpacing: 0 } }),
   colors: {
-    ...MD3DarkTheme.colors,
+    ...DefaultTheme.colors,
     primary: colors.accent,
     onPrimary: colors.onAccent,
     primaryContainer: colors.accentSurface,
