@@ -48,3 +48,7 @@ export async function getScansUsed({ api }: TestUser): Promise<number> {
   const response = await api.get('/me').expect(200);
   return response.body.usage.scansUsed;
 }
+
+export function submitFakeReceipt({ api }, expiresAt: string, purchaseId: string = randomUUID()) {
+  return api.post('/subscription').send({ receipt: `fake-receipt|${purchaseId}|${expiresAt}` });
+}
