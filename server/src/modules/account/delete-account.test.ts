@@ -15,6 +15,7 @@ import {
   type TestUser,
   uploadScan,
   waitForJobs,
+  waitUntil,
 } from '../../../test/index.js';
 
 setUpTestServer();
@@ -94,6 +95,22 @@ describe('DELETE /account', () => {
       expect(await listMediaFiles(user.id)).toEqual([]);
     },
   );
+
+  it('stores nothing from a diagnosis that arrives after the deletion', async () => {
+    const rowsWithoutUser = await dumpDatabase();
+    const user = await createTestUser();
+    fakeModel.pause('diagnosis');
+    await startScan(user);
+    await fakeModel.waitForRequests('diagnosis');
+    await user.api.delete('/account').expect(204);
+    // The job has no row left to wait for; waking the guide worker is its last step.
+    const wakeWorker = vi.spyOn(testServer.jobQueue, 'wakeWorker');
+
+    fakeModel.resume('diagnosis');
+    await waitUntil(() => wakeWorker.mock.calls.length > 0);
+
+    expect(await dumpDatabase()).toEqual(rowsWithoutUser);
+  });
 
   it('leaves no file from an upload that is stored after the deletion', async () => {
     const user = await createTestUser();

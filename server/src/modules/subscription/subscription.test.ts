@@ -2,10 +2,15 @@ import { randomUUID } from 'node:crypto';
 import { describe, expect, it } from 'vitest';
 import {
   analyseScan,
+  connectUser,
+  createApiClient,
+  createTestEmail,
   createTestUser,
   setSystemTime,
   setUpTestServer,
+  startSecondProcess,
   submitFakeReceipt,
+  TEST_PASSWORD,
   uploadScan,
 } from '../../../test/index.js';
 
@@ -114,5 +119,32 @@ describe('POST /subscription', () => {
     const response = await submitFakeReceipt(newUser, EARLIER_EXPIRY, purchaseId).expect(200);
 
     expect(response.body.isPro).toBe(true);
+  });
+});
+
+describe('the production entry', () => {
+  it('returns billing_unavailable and grants nothing for a fake receipt', async () => {
+    const user = connectUser(await createTestUser(), await startSecondProcess());
+
+    const response = await submitFakeReceipt(user, EARLIER_EXPIRY).expect(503);
+
+    expect(response.body.code).toBe('billing_unavailable');
+    expect((await user.api.get('/me')).body.isPro).toBe(false);
+  });
+
+  it('ignores Pro fields in a sign-up', async () => {
+    const { url } = await startSecondProcess();
+
+    const response = await createApiClient(undefined, url)
+      .post('/auth/signup')
+      .send({
+        email: createTestEmail(),
+        password: TEST_PASSWORD,
+        isPro: true,
+        proExpiresAt: EARLIER_EXPIRY,
+      })
+      .expect(201);
+
+    expect(response.body.user).toMatchObject({ isPro: false, proExpiresAt: null });
   });
 });
