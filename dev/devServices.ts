@@ -5,6 +5,7 @@ import { createDeviceServices } from '@/services/deviceServices';
 import { browserAudioPlayback } from './browser/browserAudioPlayback';
 import { createBrowserAudioRecorder } from './browser/browserAudioRecorder';
 import { browserConnectivity } from './browser/browserConnectivity';
+import { BrowserDatePicker } from './browser/BrowserDatePicker';
 import { createBrowserMediaStorage } from './browser/browserMediaStorage';
 import { browserSystemSettings } from './browser/browserSystemSettings';
 import { getPreviewOption } from './browser/previewOptions';
@@ -28,6 +29,7 @@ export async function createDevServices(): Promise<AppServices> {
     audioPlayback: browserAudioPlayback,
     createAudioRecorder: () => createBrowserAudioRecorder(services.apiUrl),
     connectivity: browserConnectivity,
+    DatePicker: BrowserDatePicker,
     mediaStorage: await createBrowserMediaStorage(),
     systemSettings: browserSystemSettings,
   };

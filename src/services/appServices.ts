@@ -1,7 +1,9 @@
 import type { AudioPlayback } from './audioPlayback';
 import type { AudioRecorderFactory } from './audioRecorder';
+import type { ComponentType } from 'react';
 import type { BillingService } from './billing';
 import type { Connectivity } from './connectivity';
+import type { DatePickerProps } from './datePicker';
 import type { LocalMediaStorage } from './localMediaStorage';
 import type { SystemSettings } from './systemSettings';
 
@@ -12,6 +14,7 @@ export interface AppServices {
   createAudioRecorder: AudioRecorderFactory;
   billing: BillingService;
   connectivity: Connectivity;
+  DatePicker: ComponentType<DatePickerProps>;
   mediaStorage: LocalMediaStorage;
   systemSettings: SystemSettings;
 }

@@ -3,6 +3,7 @@ import { deviceAudioPlayback } from './audioPlayback';
 import { createDeviceAudioRecorder } from './audioRecorder';
 import { unavailableBillingService } from './billing';
 import { deviceConnectivity } from './connectivity';
+import { DeviceDatePicker } from './datePicker';
 import { deviceMediaStorage } from './localMediaStorage';
 import { deviceSystemSettings } from './systemSettings';
 
@@ -13,6 +14,7 @@ export function createDeviceServices(apiUrl: string): AppServices {
     createAudioRecorder: createDeviceAudioRecorder,
     billing: unavailableBillingService,
     connectivity: deviceConnectivity,
+    DatePicker: DeviceDatePicker,
     mediaStorage: deviceMediaStorage,
     systemSettings: deviceSystemSettings,
   };

@@ -1,6 +1,97 @@
-import type { ReactElement } from 'react';
-import { AppBar, Screen } from '@/components/shared';
+import { useRef, useState, type ReactElement } from 'react';
+import Toast from 'react-native-toast-message';
+import {
+  AppBar,
+  Button,
+  ConfirmationModal,
+  DeletedBikeScreen,
+  DiscardChangesModal,
+  FormContent,
+  Screen,
+} from '@/components/shared';
+import { useBike } from '@/hooks/useBikes';
+import { useIsOnline } from '@/hooks/useDeviceState';
+import { useDiscardGuard } from '@/hooks/useDiscardGuard';
+import { useServiceRecordForm } from '@/hooks/useServiceRecordForm';
+import type { RootScreenProps } from '@/types/navigation';
+import { getPartLabel } from '@/utils/parts';
+import { joinDetails } from '@/utils/text';
+import { ServiceRecordFields } from './ServiceRecordFields';
 
-export function ServiceRecordFormScreen(): ReactElement {
-  return <Screen header={<AppBar title="I fixed this" />}>{null}</Screen>;
+/** Edits the record of `recordId`, or adds one when there is none. */
+export function ServiceRecordFormScreen({
+  navigation,
+  route,
+}: RootScreenProps<'ServiceRecordForm'>): ReactElement {
+  const { bikeId, partId } = route.params;
+  const bike = useBike(bikeId);
+  const form = useServiceRecordForm(route.params);
+  const isOnline = useIsOnline();
+  const discardGuard = useDiscardGuard(form.hasChanges && bike !== undefined);
+  const [isConfirmingDeletion, setIsConfirmingDeletion] = useState(false);
+  const isSubmitted = useRef(false);
+  const title = form.isEditing ? 'Edit repair' : 'Record a repair';
+
+  function submitAndClose(applyChange: () => void, successMessage: string): void {
+    // The screen stays pressable while it closes.
+    if (isSubmitted.current) return;
+    isSubmitted.current = true;
+
+    applyChange();
+    Toast.show({
+      type: 'success',
+      text1: successMessage,
+      text2: isOnline ? undefined : 'It will sync when you’re back online.',
+    });
+    setIsConfirmingDeletion(false);
+    discardGuard.allowLeaving();
+    navigation.goBack();
+  }
+
+  if (!bike) return <DeletedBikeScreen title={title} />;
+
+  return (
+    <Screen
+      header={
+        <AppBar
+          title={title}
+          subtitle={joinDetails(getPartLabel(partId, bike), bike.nickname)}
+          onClose={navigation.goBack}
+        />
+      }
+      footer={
+        <Button
+          label="Save repair"
+          onPress={() => submitAndClose(form.saveRecord, 'Repair saved')}
+        />
+      }
+    >
+      <FormContent>
+        <ServiceRecordFields form={form} />
+        {form.isEditing && (
+          <Button
+            label="Delete repair"
+            icon="trash-can-outline"
+            variant="destructive"
+            onPress={() => setIsConfirmingDeletion(true)}
+          />
+        )}
+      </FormContent>
+      <DiscardChangesModal guard={discardGuard} />
+      <ConfirmationModal
+        isVisible={isConfirmingDeletion}
+        isDestructive
+        icon="trash-can-outline"
+        title="Delete this repair?"
+        message={
+          form.isBannerRestoredByDeletion
+            ? 'The repair and its note leave your history, and “Do not ride until fixed” comes back.'
+            : 'The repair and its note leave your history. Your scans stay.'
+        }
+        confirmLabel="Delete"
+        onConfirm={() => submitAndClose(form.deleteRecord, 'Repair deleted')}
+        onCancel={() => setIsConfirmingDeletion(false)}
+      />
+    </Screen>
+  );
 }
