@@ -114,14 +114,17 @@ export class ModelClient {
   async requestJson<Reply>(request: ModelRequest<Reply>): Promise<ModelResponse<Reply>> {
     const { MODEL_NAME, AUDIO_MODEL_NAME, MODEL_TIMEOUT_MS } = this.config;
     const modelName = (request.wavAudio && AUDIO_MODEL_NAME) ?? MODEL_NAME;
-    // The library's own timeout option does not cover the response body.
-    const signal = AbortSignal.timeout(MODEL_TIMEOUT_MS);
+    // The library's own timeout option does not cover the response body, and AbortSignal.timeout()
+    // would keep each finished request, with its photo, in memory until the timeout.
+    const controller = new AbortController();
+    const timer = setTimeout(() => controller.abort(), MODEL_TIMEOUT_MS);
 
     const completion = await this.openAi.chat.completions
-      .create(buildRequestBody(request, modelName), { signal })
+      .create(buildRequestBody(request, modelName), { signal: controller.signal })
       .catch((error: unknown) => {
-        throw toModelError(error, signal.aborted);
-      });
+        throw toModelError(error, controller.signal.aborted);
+      })
+      .finally(() => clearTimeout(timer));
     return { reply: parseModelReply(completion, request.schema), modelName };
   }
 }

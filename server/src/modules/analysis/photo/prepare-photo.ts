@@ -6,6 +6,8 @@ const JPEG_SIGNATURE = Buffer.from([0xff, 0xd8, 0xff]);
 const MAX_PIXEL_COUNT = 50_000_000;
 const MAX_EDGE_PX = 2048;
 const THUMBNAIL_EDGE_PX = 320;
+/** optimiseCoding saves 6% of the bytes, but doubles the time and buffers the whole image. */
+const JPEG_OPTIONS = { quality: 85, optimiseCoding: false };
 
 // Each image is read once, so libvips's operation cache would only hold memory.
 sharp.cache(false);
@@ -19,7 +21,7 @@ function encodeJpeg(image: Buffer, maxEdgePx: number): Promise<Buffer> {
   return sharp(image)
     .autoOrient()
     .resize(maxEdgePx, maxEdgePx, { fit: 'inside', withoutEnlargement: true })
-    .jpeg({ quality: 85 })
+    .jpeg(JPEG_OPTIONS)
     .toBuffer();
 }
 
