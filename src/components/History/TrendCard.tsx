@@ -34,7 +34,7 @@ export function TrendCard({ trend, isBikeNamed, hasGlow }: TrendCardProps): Reac
   }
 
   return (
-    <Card hasGlow={hasGlow} style={styles.card}>
+    <Card testID="trend-card" hasGlow={hasGlow} style={styles.card}>
       <View style={styles.content}>
         <View style={styles.header}>
           <View style={styles.heading}>
