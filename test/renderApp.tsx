@@ -1,4 +1,4 @@
-import { render, screen, userEvent } from '@testing-library/react-native';
+import { fireEvent, render, screen, userEvent } from '@testing-library/react-native';
 import { App } from '@/App';
 import type { AppServices } from '@/services/appServices';
 import { createDeviceServices } from '@/services/deviceServices';
@@ -28,6 +28,7 @@ export async function pressButton(name: string | RegExp) {
   await userEvent.press(await screen.findByRole('button', { name }));
 }
 
+/** userEvent holds a press in real time, which a slow render turns into the tab's long press. */
 export async function openTab(name: 'Home' | 'History' | 'Settings') {
-  await userEvent.press(await screen.findByLabelText(name));
+  fireEvent.press(await screen.findByLabelText(name));
 }
