@@ -30,3 +30,8 @@ export const SERVICE_ACTION_LABELS: Record<ServiceAction, string> = {
   serviced: 'Serviced',
   shop_checked: 'Checked by a shop',
 };
+
+export const WHEEL_OPTIONS = [
+  { value: 'front', label: 'Front' },
+  { value: 'rear', label: 'Rear' },
+] as const;

@@ -17,13 +17,9 @@ import { useRootNavigation } from '@/hooks/useRootNavigation';
 import { spacing } from '@/theme';
 import type { Bike, Component } from '@/types/api';
 import type { PartFields } from '@/types/part';
+import { WHEEL_OPTIONS } from '@/utils/labels';
 import { getBikePartIds, getPartFields, getPartId, getPartLabel } from '@/utils/parts';
 import { getPhotoGuidance } from '@/utils/photoGuidance';
-
-const WHEEL_OPTIONS = [
-  { value: 'front', label: 'Front' },
-  { value: 'rear', label: 'Rear' },
-] as const;
 
 interface PartStepProps {
   bike: Bike;

@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { MeasurementSummary } from '@/components/Measurement/MeasurementSummary';
 import { AppText, Card, WearBadge, WearGauge } from '@/components/shared';
 import { RecordingSummary } from '@/components/SoundScan/RecordingSummary';
 import { colors, spacing } from '@/theme';
@@ -11,6 +12,7 @@ export function SummaryCard({ scan }: { scan: DoneScan }): ReactElement {
   return (
     <Card isFlush>
       {scan.kind === 'photo' && <ResultPhoto scanId={scan.id} />}
+      {scan.kind === 'measurement' && <MeasurementSummary scan={scan} />}
       <View style={styles.body}>
         {scan.kind === 'audio' && <RecordingSummary scan={scan} />}
         <View style={styles.gaugeRow}>

@@ -26,6 +26,7 @@ export * from './ListSkeleton';
 export * from './Logo';
 export * from './ModelConsentModal';
 export * from './NoteField';
+export * from './NumberedList';
 export * from './OptionTile';
 export * from './OverflowMenu';
 export * from './PageHeading';

@@ -1,0 +1,61 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Callout, Card, NumberedList, SectionLabel, SegmentedControl } from '@/components/shared';
+import type { MeasurementForm } from '@/hooks/useMeasurementForm';
+import { spacing } from '@/theme';
+import { getReadingHint, getReadingUnit } from '@/utils/measurementForm';
+import { DecimalField } from './DecimalField';
+import { MethodIllustration } from './illustrations/MethodIllustration';
+import { getMethodInstructions } from './methodInstructions';
+
+const CHAIN_METHOD_OPTIONS = [
+  { value: 'chain_checker', label: 'Chain checker' },
+  { value: 'chain_ruler', label: 'Ruler' },
+] as const;
+
+interface ReadingFieldsProps {
+  form: MeasurementForm;
+  mayHaveMotor: boolean;
+}
+
+export function ReadingFields({ form, mayHaveMotor }: ReadingFieldsProps): ReactElement {
+  const { values, errors, updateValues } = form;
+  const { readingLabel, steps } = getMethodInstructions(values.method);
+
+  return (
+    <View style={styles.group}>
+      <SectionLabel>Step 2 · Measure</SectionLabel>
+      {mayHaveMotor && (
+        <Callout tone="watch" message="Switch off the bike and remove the battery first." />
+      )}
+      {values.part === 'chain' && (
+        <SegmentedControl
+          label="Tool"
+          isLabelHidden
+          options={CHAIN_METHOD_OPTIONS}
+          value={values.method}
+          onChange={(method) => updateValues({ method })}
+        />
+      )}
+      <Card isFlush>
+        <MethodIllustration method={values.method} />
+        <View style={styles.steps}>
+          <NumberedList items={steps} />
+        </View>
+      </Card>
+      <DecimalField
+        label={readingLabel}
+        suffix={getReadingUnit(values)}
+        value={values.readingText}
+        hint={getReadingHint(values)}
+        error={errors.readingText}
+        onChangeText={(readingText) => updateValues({ readingText })}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  group: { gap: spacing.md },
+  steps: { padding: spacing.lg },
+});
