@@ -48,8 +48,7 @@ export class MediaStorage {
   }
 
   async deleteUserMedia(userId: string): Promise<void> {
-    // An upload in progress may add a file between the listing and the removal of the directory.
-    await rm(this.resolvePath(userId), { recursive: true, force: true, maxRetries: 3 });
+    await rm(this.resolvePath(userId), { recursive: true, force: true });
   }
 
   private resolvePath(relativePath: string): string {

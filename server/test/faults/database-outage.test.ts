@@ -1,5 +1,5 @@
 import { sql } from 'drizzle-orm';
-import { afterEach, expect, it } from 'vitest';
+import { afterEach, expect, it, vi } from 'vitest';
 import { getDatabaseName, useMaintenanceDatabase } from '../../dev/databases.js';
 import { runTransaction } from '../../src/db/client.js';
 import { lockUser } from '../../src/modules/account/users.js';
@@ -10,10 +10,12 @@ import {
   createTestUser,
   fakeModel,
   getScansUsed,
+  listMediaFiles,
   setUpTestServer,
   startScan,
   startSecondProcess,
   testServer,
+  uploadScan,
   waitForAnalysis,
   waitUntil,
 } from '../index.js';
@@ -66,6 +68,18 @@ it('returns database_unavailable, not 401, to a signed-in user during an outage'
   const response = await user.api.get('/me').expect(503);
 
   expect(response.body.code).toBe('database_unavailable');
+});
+
+it('leaves no file when an outage begins during the transaction of an upload', async () => {
+  const user = await createTestUser();
+  vi.spyOn(testServer.jobQueue, 'enqueue').mockImplementation(async (transaction) => {
+    await beginOutage();
+    await transaction.execute(sql`select 1`);
+  });
+
+  await uploadScan(user).expect(503);
+
+  expect(await listMediaFiles(user.id)).toEqual([]);
 });
 
 it('analyses a new scan after an outage', async () => {

@@ -1,4 +1,3 @@
-import { ApiError } from '../../http/errors.js';
 import type { ScanKind } from '../scans/scans.schemas.js';
 import type { Analyser } from './analysis.types.js';
 import { prepareAudio } from './audio/audio-pool.js';
@@ -13,6 +12,6 @@ const ANALYSERS: Partial<Record<ScanKind, Analyser>> = {
 
 export function getAnalyser(kind: ScanKind): Analyser {
   const analyser = ANALYSERS[kind];
-  if (!analyser) throw new ApiError('media_unsupported', `A scan of kind ${kind} has no analyser`);
+  if (!analyser) throw new Error(`A scan of kind ${kind} has no analyser`);
   return analyser;
 }

@@ -1,4 +1,6 @@
 import { randomUUID } from 'node:crypto';
+import { once } from 'node:events';
+import { request as createHttpRequest } from 'node:http';
 import { describe, expect, it } from 'vitest';
 import {
   analyseScan,
@@ -11,6 +13,7 @@ import {
   setSystemTime,
   setUpTestServer,
   TEST_PHOTO,
+  testServer,
   uploadScan,
   waitForJobs,
 } from '../../../test/index.js';
@@ -130,6 +133,24 @@ describe.each([
     expect(await listMediaFiles(user.id)).toEqual([]);
     expect(await getScansUsed(user)).toBe(0);
   });
+});
+
+it('returns 413 for a Content-Length of 100 MB before the body is sent', async () => {
+  const user = await createTestUser();
+  const request = createHttpRequest(`${testServer.url}/scans`, {
+    method: 'POST',
+    headers: {
+      Authorization: `Bearer ${user.token}`,
+      'Content-Type': 'multipart/form-data; boundary=b',
+      'Content-Length': 100_000_000,
+    },
+  });
+
+  request.flushHeaders();
+  const [response] = await once(request, 'response');
+
+  request.destroy();
+  expect(response.statusCode).toBe(413);
 });
 
 describe('a repeated id', () => {

@@ -1,4 +1,3 @@
-import { and, eq } from 'drizzle-orm';
 import { runTransaction, type Transaction } from '../../db/client.js';
 import { scans } from '../../db/schema/index.js';
 import type { Dependencies } from '../../dependencies.js';
@@ -25,19 +24,6 @@ async function checkNewScan(
   return true;
 }
 
-/** Asks the database, because a transaction whose connection is lost may still have committed. */
-async function deleteMediaUnlessReferenced(
-  { db, mediaStorage }: Dependencies,
-  scanId: string,
-  mediaPath: string,
-): Promise<void> {
-  const referenceCount = await db.$count(
-    scans,
-    and(eq(scans.id, scanId), eq(scans.mediaPath, mediaPath)),
-  );
-  if (referenceCount === 0) await mediaStorage.deleteMedia(mediaPath);
-}
-
 export async function uploadScan(
   dependencies: Dependencies,
   userId: string,
@@ -55,11 +41,13 @@ export async function uploadScan(
 
   await rateLimiters.modelRequests.consume(userId);
   const { file, scanColumns } = await getAnalyser(upload.kind).prepareMedia(media);
-  const mediaPath = await mediaStorage.saveMedia(userId, file);
 
-  try {
-    await runTransaction(db, async (transaction) => {
-      if (!(await checkNewScan(transaction, userId, upload, receivedAt))) return;
+  await runTransaction(db, async (transaction) => {
+    if (!(await checkNewScan(transaction, userId, upload, receivedAt))) return;
+
+    // Saved under the user's lock, so that a concurrent account deletion cannot miss the file.
+    const mediaPath = await mediaStorage.saveMedia(userId, file);
+    try {
       await transaction.insert(scans).values({
         ...upload,
         ...scanColumns,
@@ -69,10 +57,13 @@ export async function uploadScan(
         usageMonth: getUsageMonth(receivedAt),
       });
       await jobQueue.enqueue(transaction, 'analyse-scan', upload.id);
-    });
-    jobQueue.wakeWorker('analyse-scan');
-  } finally {
-    await deleteMediaUnlessReferenced(dependencies, upload.id, mediaPath);
-  }
+    } catch (error) {
+      // An error from the commit itself keeps the file: that transaction may have succeeded.
+      await mediaStorage.deleteMedia(mediaPath);
+      throw error;
+    }
+  });
+
+  jobQueue.wakeWorker('analyse-scan');
   return getScan(db, userId, upload.id);
 }
