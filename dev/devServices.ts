@@ -7,6 +7,7 @@ import { createBrowserAudioRecorder } from './browser/browserAudioRecorder';
 import { browserConnectivity } from './browser/browserConnectivity';
 import { BrowserDatePicker } from './browser/BrowserDatePicker';
 import { createBrowserMediaStorage } from './browser/browserMediaStorage';
+import { browserReportExporter } from './browser/browserReportExporter';
 import { browserSystemSettings } from './browser/browserSystemSettings';
 import { getPreviewOption } from './browser/previewOptions';
 import { devBilling } from './devBilling';
@@ -31,6 +32,7 @@ export async function createDevServices(): Promise<AppServices> {
     connectivity: browserConnectivity,
     DatePicker: BrowserDatePicker,
     mediaStorage: await createBrowserMediaStorage(),
+    reportExporter: browserReportExporter,
     systemSettings: browserSystemSettings,
   };
 }

@@ -59,6 +59,14 @@ export async function deleteScan(http: HttpClient, scanId: string): Promise<void
   await http.delete(`/scans/${scanId}`);
 }
 
+export async function fetchThumbnailDataUri(http: HttpClient, scanId: string): Promise<string> {
+  const { data } = await http.get<ArrayBuffer>(`/scans/${scanId}/thumbnail`, {
+    responseType: 'arraybuffer',
+  });
+  const binaryText = Array.from(new Uint8Array(data), (byte) => String.fromCharCode(byte)).join('');
+  return `data:image/jpeg;base64,${btoa(binaryText)}`;
+}
+
 export function getScanMediaUrl(http: HttpClient, scanId: string, variant: MediaVariant): string {
   return http.getUri({ url: `/scans/${scanId}/${variant}` });
 }

@@ -5,6 +5,7 @@ import type { BillingService } from './billing';
 import type { Connectivity } from './connectivity';
 import type { DatePickerProps } from './datePicker';
 import type { LocalMediaStorage } from './localMediaStorage';
+import type { ReportExporter } from './reportExporter';
 import type { SystemSettings } from './systemSettings';
 
 /** Everything that an entry point supplies to the app. */
@@ -16,5 +17,6 @@ export interface AppServices {
   connectivity: Connectivity;
   DatePicker: ComponentType<DatePickerProps>;
   mediaStorage: LocalMediaStorage;
+  reportExporter: ReportExporter;
   systemSettings: SystemSettings;
 }

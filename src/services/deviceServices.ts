@@ -5,6 +5,7 @@ import { unavailableBillingService } from './billing';
 import { deviceConnectivity } from './connectivity';
 import { DeviceDatePicker } from './datePicker';
 import { deviceMediaStorage } from './localMediaStorage';
+import { deviceReportExporter } from './reportExporter';
 import { deviceSystemSettings } from './systemSettings';
 
 export function createDeviceServices(apiUrl: string): AppServices {
@@ -16,6 +17,7 @@ export function createDeviceServices(apiUrl: string): AppServices {
     connectivity: deviceConnectivity,
     DatePicker: DeviceDatePicker,
     mediaStorage: deviceMediaStorage,
+    reportExporter: deviceReportExporter,
     systemSettings: deviceSystemSettings,
   };
 }

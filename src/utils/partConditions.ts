@@ -2,6 +2,7 @@ import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 import type { Bike, ScanKind, ScanSummary, ServiceRecord, WearLevel } from '@/types/api';
 import type { PartId } from '@/types/part';
 import type { DoneScanSummary } from '@/types/scan';
+import { WEAR_LEVEL_LABELS } from './labels';
 import { getBikePartIds, getPartId, groupByPartId, PART_IDS } from './parts';
 import { isScanDone } from './scans';
 import { findUnresolvedUnsafeScans } from './unsafeScans';
@@ -22,6 +23,12 @@ export interface PartCondition {
 
 /** From the most to the least in need of attention. */
 export const PART_STATUSES: PartStatus[] = ['danger', 'watch', 'good', 'new', 'unchecked'];
+
+export const PART_STATUS_LABELS: Record<PartStatus, string> = {
+  ...WEAR_LEVEL_LABELS,
+  new: 'New',
+  unchecked: 'Not checked',
+};
 
 const SCAN_KINDS: ScanKind[] = ['measurement', 'photo', 'audio'];
 

@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
-import { Card, IconBox, ListRow, SectionLabel } from '@/components/shared';
+import { Card, Divider, IconBox, ListRow, SectionLabel } from '@/components/shared';
+import { ShopReportRow } from '@/components/ShopReport/ShopReportRow';
 import { useRootNavigation } from '@/hooks/useRootNavigation';
 import type { Bike } from '@/types/api';
 import { getMeasurablePartIds } from '@/utils/parts';
@@ -21,6 +22,8 @@ export function BikeTools({ bike }: { bike: Bike }): ReactElement {
             onPress={() => navigation.navigate('Measurement', { bikeId: bike.id })}
           />
         )}
+        {hasMeasurableParts && <Divider isInset />}
+        <ShopReportRow key={bike.id} bike={bike} />
       </Card>
     </>
   );
