@@ -14,5 +14,12 @@ jest.mock(
 jest.mock('react-native-worklets', () =>
   jest.requireActual('react-native-worklets/lib/module/mock'),
 );
+// Swipes are native gestures, and the build that Jest resolves lacks their worklets.
+jest.mock(
+  'react-native-gesture-handler/ReanimatedSwipeable',
+  () =>
+    ({ children }: { children: unknown }) =>
+      children,
+);
 jest.mock('expo-audio', () => jest.requireActual('./expoAudioMock'));
 jest.mock('expo-crypto', () => ({ randomUUID: jest.requireActual('node:crypto').randomUUID }));
