@@ -18,7 +18,6 @@ type SignInLinkState =
 interface SignInLink {
   state: SignInLinkState;
   verifyToken: (token: string) => Promise<void>;
-  startSession: (auth: LinkAuthResponse) => void;
   dismiss: () => void;
 }
 
@@ -86,5 +85,18 @@ export function useSignInLink(): SignInLink {
     return () => subscription.remove();
   }, []);
 
-  return { state, verifyToken, startSession, dismiss };
+  // The other account's session starts when the current one ends, by choice or by a 401.
+  const handleSignedOut = useEffectEvent(() => {
+    if (state.status === 'other_account') startSession(state.auth);
+  });
+
+  useEffect(
+    () =>
+      useSessionStore.subscribe(({ session }) => {
+        if (!session) handleSignedOut();
+      }),
+    [],
+  );
+
+  return { state, verifyToken, dismiss };
 }

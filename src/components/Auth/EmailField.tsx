@@ -5,6 +5,7 @@ export function EmailField(props: Omit<ComponentProps<typeof TextField>, 'label'
   return (
     <TextField
       label="E-mail"
+      placeholder="name@example.com"
       inputMode="email"
       autoComplete="email"
       textContentType="username"

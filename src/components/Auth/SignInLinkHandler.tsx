@@ -12,10 +12,10 @@ const PASSWORD_OFFERS = {
   password_revoked: {
     title: 'Your old password was removed',
     message:
-      'This link proved for the first time that the e-mail is yours. To be safe, we removed the password set before and signed out other phones.',
+      'This link is the first proof that the e-mail is yours. To be safe, we removed the earlier password and signed out other phones.',
   },
   reauthenticated: {
-    title: 'It’s you',
+    title: 'You’re signed in again',
     message: `For the next ${SIGN_IN_LINK_LIFETIME_MINUTES} minutes you can set a new password without the old one.`,
   },
 };
@@ -23,7 +23,7 @@ const PASSWORD_OFFERS = {
 /** Shows the progress and outcome of a sign-in link above whichever screen is open. */
 export function SignInLinkHandler({ isSignedIn }: { isSignedIn: boolean }): ReactElement | null {
   const navigation = useRootNavigation();
-  const { state, verifyToken, startSession, dismiss } = useSignInLink();
+  const { state, verifyToken, dismiss } = useSignInLink();
 
   switch (state.status) {
     case 'idle':
@@ -51,9 +51,7 @@ export function SignInLinkHandler({ isSignedIn }: { isSignedIn: boolean }): Reac
         />
       );
     case 'other_account':
-      return isSignedIn ? (
-        <SwitchAccountModal auth={state.auth} onSwitch={startSession} onCancel={dismiss} />
-      ) : null;
+      return isSignedIn ? <SwitchAccountModal auth={state.auth} onCancel={dismiss} /> : null;
     case 'password_revoked':
     case 'reauthenticated':
       return (

@@ -41,8 +41,8 @@ export function SignInScreen({ navigation }: RootScreenProps<'SignIn'>): ReactEl
           <AppText variant="title">Wearline</AppText>
         </View>
         <View style={styles.artwork}>
-          {!isShortScreen && !expiredEmail && (
-            <BikeDiagram partColors={HIGHLIGHTED_PARTS} maxWidth={280} />
+          {!isShortScreen && (
+            <BikeDiagram partColors={HIGHLIGHTED_PARTS} maxWidth={expiredEmail ? 190 : 300} />
           )}
         </View>
         <PageHeading

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { LegalLinks } from '@/components/Legal/LegalLinks';
 import {
   AppBar,
@@ -30,7 +30,8 @@ export function SignUpScreen({ navigation, route }: RootScreenProps<'SignUp'>): 
         />
         <CredentialsFields form={form} isNewPassword />
         <Button label="Sign up" isPending={form.isPending} onPress={form.submit} />
-        <View>
+        <Button label="Have an account? Sign in" variant="text" onPress={navigation.goBack} />
+        <View style={styles.legal}>
           <AppText variant="caption" align="center">
             By signing up you accept the Terms.
           </AppText>
@@ -40,3 +41,7 @@ export function SignUpScreen({ navigation, route }: RootScreenProps<'SignUp'>): 
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  legal: { marginTop: 'auto' },
+});

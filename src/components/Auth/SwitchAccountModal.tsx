@@ -6,15 +6,11 @@ import type { LinkAuthResponse } from '@/types/api';
 
 interface SwitchAccountModalProps {
   auth: LinkAuthResponse;
-  onSwitch: (auth: LinkAuthResponse) => void;
   onCancel: () => void;
 }
 
-export function SwitchAccountModal({
-  auth,
-  onSwitch,
-  onCancel,
-}: SwitchAccountModalProps): ReactElement {
+/** Confirming signs out. `useSignInLink` then starts the session of `auth`. */
+export function SwitchAccountModal({ auth, onCancel }: SwitchAccountModalProps): ReactElement {
   const { email } = useActiveSession();
   const { dataLossWarning, signOut } = useSignOut();
 
@@ -25,7 +21,7 @@ export function SwitchAccountModal({
       title="Switch account?"
       message={`This link is for ${auth.user.email}. Switching signs you out of ${email}.`}
       confirmLabel="Switch account"
-      onConfirm={() => void signOut().then(() => onSwitch(auth))}
+      onConfirm={() => void signOut()}
       onCancel={onCancel}
     >
       {dataLossWarning && <Callout tone="watch" message={dataLossWarning} />}

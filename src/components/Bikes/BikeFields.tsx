@@ -45,6 +45,7 @@ export function BikeFields({ form }: { form: BikeForm }): ReactElement {
     <>
       <TextField
         label="Nickname"
+        placeholder="What do you call it?"
         value={values.nickname}
         error={errors.nickname}
         counterLimit={MAX_NICKNAME_LENGTH}

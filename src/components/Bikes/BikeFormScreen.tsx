@@ -15,6 +15,7 @@ import { useBikeForm } from '@/hooks/useBikeForm';
 import { useBike, useCreateBike, useUpdateBike } from '@/hooks/useBikes';
 import { useDiscardGuard } from '@/hooks/useDiscardGuard';
 import { colors } from '@/theme';
+import type { Bike } from '@/types/api';
 import type { RootScreenProps } from '@/types/navigation';
 import { BikeFields } from './BikeFields';
 import { BikePreview } from './BikePreview';
@@ -27,7 +28,7 @@ export function BikeFormScreen({ navigation, route }: RootScreenProps<'BikeForm'
   const createBike = useCreateBike();
   const updateBike = useUpdateBike(bikeId ?? '');
   const form = useBikeForm(bikeId ? updateBike : createBike, bike);
-  const [bikeToDelete, setBikeToDelete] = useState<typeof bike>();
+  const [bikeToDelete, setBikeToDelete] = useState<Bike>();
   const isDeletedElsewhere = bikeId !== undefined && !bike && !bikeToDelete;
   const discardGuard = useDiscardGuard(form.hasChanges && !isDeletedElsewhere);
 

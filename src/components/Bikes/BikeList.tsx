@@ -1,9 +1,9 @@
 import { Fragment, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Card, Divider, IconBox, ListRow, Skeleton, Spinner } from '@/components/shared';
+import { Card, Divider, Icon, IconBox, ListRow, Skeleton, Spinner } from '@/components/shared';
 import { useActiveBike, useBikes } from '@/hooks/useBikes';
 import { useRootNavigation } from '@/hooks/useRootNavigation';
-import { radius, spacing } from '@/theme';
+import { colors, radius, spacing } from '@/theme';
 import type { Bike } from '@/types/api';
 import { getErrorMessage } from '@/utils/errorMessages';
 import { BikeRow } from './BikeRow';
@@ -22,8 +22,8 @@ export function BikeList(): ReactElement {
           title="Your bikes didn’t load"
           subtitle={getErrorMessage(error)}
           accessibilityHint="Tries again"
-          leading={isFetching ? <Spinner /> : <IconBox icon="refresh" tone="watch" />}
-          hasChevron
+          leading={<IconBox icon="alert-circle-outline" tone="watch" />}
+          trailing={isFetching ? <Spinner /> : <Icon name="refresh" color={colors.accentText} />}
           onPress={() => void refetch()}
         />
       </Card>

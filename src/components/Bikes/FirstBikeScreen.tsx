@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 import {
   AppBar,
   Button,
@@ -36,14 +37,15 @@ export function FirstBikeScreen(): ReactElement {
         </>
       }
     >
-      <FormContent contentContainerStyle={{ paddingTop: 0 }}>
+      <FormContent contentContainerStyle={styles.content}>
         <BikePreview values={form.values} />
-        <PageHeading
-          title="Add your bike"
-          message="Repair guides are written for the bike you describe here."
-        />
+        <PageHeading title="Add your bike" message="Repair guides are fitted to these details." />
         <BikeFields form={form} />
       </FormContent>
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  content: { paddingTop: 0 },
+});

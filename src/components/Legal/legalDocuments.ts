@@ -71,7 +71,7 @@ const PRIVACY: LegalDocument = {
       paragraphs: [
         'For a photo scan: the photo, the part you picked, your note, and the bike’s make, model, motor, brakes and drive.',
         'For a sound scan: the same details, when the noise happens, what we measured in the recording, and the recording itself if the model can listen.',
-        'For a repair guide: the findings and the same details of the bike.',
+        'For a repair guide: the findings, your note, and the bike’s motor, brakes and drive.',
         'The model may be run by another company. It never gets your e-mail address. We ask before your first scan is sent.',
       ],
     },

@@ -64,6 +64,10 @@ export function PaywallScreen({ navigation, route }: RootScreenProps<'Paywall'>)
           onPress={() => selectedPlan && checkout.purchase(selectedPlan.id)}
         />
       )}
+      <AppText variant="caption" align="center">
+        {selectedPlan && `${selectedPlan.formattedPrice} a ${selectedPlan.period}. `}Renews until
+        you cancel.
+      </AppText>
     </>
   );
 
@@ -86,7 +90,7 @@ export function PaywallScreen({ navigation, route }: RootScreenProps<'Paywall'>)
       <ScrollContent contentContainerStyle={styles.content}>
         {!isShortScreen && (
           <View style={styles.logo}>
-            <Logo size={72} />
+            <Logo size={84} />
           </View>
         )}
         <PageHeading
@@ -94,7 +98,8 @@ export function PaywallScreen({ navigation, route }: RootScreenProps<'Paywall'>)
           message={describePaywallReason(reason, user)}
           align="center"
         />
-        <BenefitList />
+        {/* On a short screen the prices come first, so that they are in view with Purchase. */}
+        {!isShortScreen && <BenefitList />}
         {plansQuery.isPending && <PlanPickerSkeleton />}
         {isStoreUnavailable && isOnline && <Callout {...STORE_UNAVAILABLE_NOTICE} />}
         {selectedPlan && (
@@ -105,15 +110,8 @@ export function PaywallScreen({ navigation, route }: RootScreenProps<'Paywall'>)
             onSelect={setSelectedPlanId}
           />
         )}
-        <View>
-          {selectedPlan && (
-            <AppText variant="caption" align="center">
-              Renews at {selectedPlan.formattedPrice} a {selectedPlan.period} until you cancel in
-              your store account.
-            </AppText>
-          )}
-          <LegalLinks />
-        </View>
+        {isShortScreen && <BenefitList />}
+        <LegalLinks />
       </ScrollContent>
     </Screen>
   );

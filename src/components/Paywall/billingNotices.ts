@@ -24,7 +24,7 @@ export const STORE_UNAVAILABLE_NOTICE: BillingNotice = {
 export const NOTHING_TO_RESTORE_NOTICE: BillingNotice = {
   tone: 'neutral',
   title: 'Nothing to restore',
-  message: 'We found no active subscription for this store account or Wearline account.',
+  message: 'We found no active subscription for you.',
 };
 
 function getBillingReason(error: Error): BillingError['reason'] | null {
@@ -59,7 +59,7 @@ export function getDeliveryErrorNotice(error: Error): BillingNotice {
     tone: 'watch',
     title: 'Paid, but Pro isn’t on yet',
     message:
-      'Your receipt didn’t reach us. We’ll send it again when you next open the app. You won’t be charged twice.',
+      'Your receipt didn’t reach us. It’s sent again when you next open the app, so don’t buy again.',
   };
 }
 

@@ -28,7 +28,7 @@ export function DeleteAccountRow(): ReactElement {
         isDestructive
         icon="trash-can-outline"
         title="Delete your account?"
-        message="All your bikes, scans, photos, recordings and guides will be deleted. You can’t undo this."
+        message="Your bikes, scans, guides and repairs will all be deleted. You can’t undo this."
         confirmLabel="Delete everything"
         isPending={deleteAccount.isPending}
         error={deleteAccount.error && getErrorMessage(deleteAccount.error)}

@@ -97,7 +97,7 @@ export function PasswordScreen({ navigation, route }: RootScreenProps<'Password'
           isPassword
           value={newPassword}
           error={isSubmitted ? newPasswordError : null}
-          hint={PASSWORD_HINT}
+          hint={`${PASSWORD_HINT} Saving signs out your other phones.`}
           autoComplete="new-password"
           returnKeyType="done"
           onChangeText={setNewPassword}
