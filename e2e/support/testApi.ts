@@ -27,6 +27,11 @@ export function getDateDaysAgo(dayCount: number): string {
   return new Date(Date.now() - dayCount * DAY_MS).toISOString();
 }
 
+/** A new purchase that ends in 30 days. */
+export function createReceipt(): string {
+  return `fake-receipt|${randomUUID()}|${getDateDaysAgo(-30)}`;
+}
+
 /** Sets up a test's data through the real API. */
 export class TestApi {
   constructor(
@@ -56,7 +61,7 @@ export class TestApi {
 
   async createProAccount(): Promise<Account> {
     const account = await this.createAccount();
-    const receipt = `fake-receipt|${randomUUID()}|${getDateDaysAgo(-30)}`;
+    const receipt = createReceipt();
     const user = await this.send(account, 'POST', '/subscription', { data: { receipt } });
     return { ...account, user };
   }
