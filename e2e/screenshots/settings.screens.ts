@@ -33,6 +33,21 @@ test('a free account and its bikes', async ({ api, page, phone }) => {
   await captureScreen(page, 'bikes-add');
 });
 
+test('a bike that another phone deletes', async ({ api, page, phone }) => {
+  const account = await api.createAccount();
+  const bike = await api.createBike(account);
+  await api.createBike(account, { nickname: 'Weekender' });
+  await phone.launch(account);
+  await phone.openTab('Settings');
+  await phone.tapButton(/^Commuter/);
+
+  await phone.goOffline();
+  await api.send(account, 'DELETE', `/bikes/${bike.id}`);
+  await phone.goOnline();
+  await expect(phone.findText('This bike is gone')).toBeVisible();
+  await captureScreen(page, 'bikes-gone');
+});
+
 test('a Pro account and its password', async ({ api, page, phone }) => {
   const account = await api.createProAccount();
   await api.createBike(account);

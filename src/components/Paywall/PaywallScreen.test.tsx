@@ -48,7 +48,7 @@ it('returns to the previous screen when the server accepts the receipt', async (
 
   await pressPurchase();
 
-  expect(await screen.findByText('Unlimited photo and sound scans')).toBeOnTheScreen();
+  expect(await screen.findByText('Unlimited scans')).toBeOnTheScreen();
   expect(screen.queryByText('Wearline Pro')).not.toBeOnTheScreen();
 });
 

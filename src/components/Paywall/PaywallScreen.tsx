@@ -64,10 +64,12 @@ export function PaywallScreen({ navigation, route }: RootScreenProps<'Paywall'>)
           onPress={() => selectedPlan && checkout.purchase(selectedPlan.id)}
         />
       )}
-      <AppText variant="caption" align="center">
-        {selectedPlan && `${selectedPlan.formattedPrice} a ${selectedPlan.period}. `}Renews until
-        you cancel.
-      </AppText>
+      {!isStoreUnavailable && (
+        <AppText variant="caption" align="center">
+          {selectedPlan && `${selectedPlan.formattedPrice} a ${selectedPlan.period}. `}Renews until
+          you cancel.
+        </AppText>
+      )}
     </>
   );
 

@@ -24,7 +24,7 @@ export const STORE_UNAVAILABLE_NOTICE: BillingNotice = {
 export const NOTHING_TO_RESTORE_NOTICE: BillingNotice = {
   tone: 'neutral',
   title: 'Nothing to restore',
-  message: 'We found no active subscription for you.',
+  message: 'No active subscription was found.',
 };
 
 function getBillingReason(error: Error): BillingError['reason'] | null {

@@ -15,7 +15,6 @@ import { useUser } from '@/hooks/useUser';
 import { spacing } from '@/theme';
 import type { User } from '@/types/api';
 import { formatDay, formatLongDay } from '@/utils/dates';
-import { getErrorMessage } from '@/utils/errorMessages';
 import { getRemainingScanCount } from '@/utils/usage';
 
 export function PlanCard(): ReactElement {
@@ -42,7 +41,7 @@ export function PlanCard(): ReactElement {
       {!user && error && (
         <View style={styles.row}>
           <AppText variant="caption" style={styles.text}>
-            Your plan didn’t load. {getErrorMessage(error)}
+            Your plan didn’t load.
           </AppText>
           <Button
             label="Try again"
@@ -60,7 +59,7 @@ export function PlanCard(): ReactElement {
 
 function describePlan(user: User): string {
   return user.isPro
-    ? 'Unlimited photo and sound scans'
+    ? 'Unlimited scans'
     : `Free plan · ${getRemainingScanCount(user)} of ${user.usage.scanLimit} scans left`;
 }
 
