@@ -1,5 +1,5 @@
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { ScanPhoto } from '@/components/Result/ScanPhoto';
 import {
   AppText,
@@ -9,11 +9,9 @@ import {
   ScrollContent,
   type IconName,
 } from '@/components/shared';
+import { useIsShortScreen } from '@/hooks/useIsShortScreen';
 import { colors } from '@/theme';
 import type { ScanKind } from '@/types/api';
-
-// On a shorter screen, the photo would push the reason out of view.
-const MIN_HEIGHT_WITH_PHOTO = 700;
 
 interface FailureLayoutProps {
   header: ReactNode;
@@ -35,13 +33,13 @@ export function FailureLayout({
   reason,
   remark,
 }: FailureLayoutProps): ReactElement {
-  const { height } = useWindowDimensions();
+  const isShortScreen = useIsShortScreen();
 
   return (
     <Screen header={header} footer={footer}>
       <ScrollContent contentContainerStyle={styles.content}>
         <View>
-          {scan.kind === 'photo' && height >= MIN_HEIGHT_WITH_PHOTO && (
+          {scan.kind === 'photo' && !isShortScreen && (
             <Card isFlush>
               <ScanPhoto scanId={scan.id} style={styles.photo} />
             </Card>

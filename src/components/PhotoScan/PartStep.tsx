@@ -11,15 +11,14 @@ import {
   PlanBadge,
   Screen,
   ScrollContent,
-  SegmentedControl,
 } from '@/components/shared';
 import { useRootNavigation } from '@/hooks/useRootNavigation';
 import { spacing } from '@/theme';
 import type { Bike, Component } from '@/types/api';
 import type { PartFields } from '@/types/part';
-import { WHEEL_OPTIONS } from '@/utils/labels';
 import { getBikePartIds, getPartFields, getPartId, getPartLabel } from '@/utils/parts';
 import { getPhotoGuidance } from '@/utils/photoGuidance';
+import { WheelPicker } from './WheelPicker';
 
 interface PartStepProps {
   bike: Bike;
@@ -60,9 +59,7 @@ export function PartStep({
   const footer = (
     <>
       {part.component === 'brake_pads' && (
-        <SegmentedControl
-          label="Which wheel?"
-          options={WHEEL_OPTIONS}
+        <WheelPicker
           value={part.wheelPosition}
           error={isWheelMissing && isWheelErrorShown ? 'Choose front or rear first.' : null}
           onChange={(wheelPosition) => onPartChange({ ...part, wheelPosition })}

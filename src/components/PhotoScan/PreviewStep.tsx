@@ -119,6 +119,13 @@ export function PreviewStep({
       <FormContent>
         <Card isFlush style={styles.photoCard}>
           <Image
+            aria-hidden
+            accessibilityLabel=""
+            source={photoUri}
+            blurRadius={24}
+            style={[StyleSheet.absoluteFill, styles.photoBackdrop]}
+          />
+          <Image
             accessible
             accessibilityLabel="Your photo"
             source={photoUri}
@@ -135,4 +142,5 @@ export function PreviewStep({
 
 const styles = StyleSheet.create({
   photoCard: { flexGrow: 1, minHeight: 200, backgroundColor: colors.inset },
+  photoBackdrop: { opacity: 0.35 },
 });

@@ -24,7 +24,7 @@ export function SummaryCard({ scan }: { scan: DoneScan }): ReactElement {
             </AppText>
             {scan.safetyRisk === 'safe' && (
               <AppText variant="caption">
-                {scan.kind === 'audio' ? 'This noise' : 'This part'} only, not the whole bike.
+                For this {scan.kind === 'audio' ? 'noise' : 'part'} only
               </AppText>
             )}
           </View>
