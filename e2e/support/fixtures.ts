@@ -3,8 +3,12 @@ import { startApiServer, startPreviewServer } from './servers';
 import { TestApi } from './testApi';
 import { TestPhone } from './testPhone';
 
-// Chromium logs every 4xx, 5xx and aborted request, which tests cause on purpose.
-const REQUEST_FAILURE_PREFIX = 'Failed to load resource';
+const EXPECTED_MESSAGE_PREFIXES = [
+  // Chromium logs every 4xx, 5xx and aborted request, which tests cause on purpose.
+  'Failed to load resource',
+  // Paper's Menu always requests the native animation driver, which only the browser lacks.
+  'Animated: `useNativeDriver` is not supported',
+];
 
 /** Each worker has its own server and database. Any console warning fails the test. */
 export const test = baseTest.extend<
@@ -39,8 +43,10 @@ export const test = baseTest.extend<
     page.on('pageerror', (error) => problems.push(error.message));
     page.on('console', (message) => {
       const isProblem = ['warning', 'error'].includes(message.type());
-      if (isProblem && !message.text().startsWith(REQUEST_FAILURE_PREFIX))
-        problems.push(message.text());
+      const isExpected = EXPECTED_MESSAGE_PREFIXES.some((prefix) =>
+        message.text().startsWith(prefix),
+      );
+      if (isProblem && !isExpected) problems.push(message.text());
     });
 
     await provide(new TestPhone(page, servers.previewUrl, servers.apiUrl));
