@@ -8,6 +8,6 @@ export function PhotoScanScreen({ route }: RootScreenProps<'PhotoScan'>): ReactE
   const { bikeId, partId, photoUri } = route.params;
   const bike = useBike(bikeId);
 
-  if (bike) return <PhotoScanFlow bike={bike} initialPartId={partId} initialPhotoUri={photoUri} />;
-  return <DeletedBikeScreen title="Photo scan" />;
+  if (!bike) return <DeletedBikeScreen title="Photo scan" />;
+  return <PhotoScanFlow bike={bike} initialPartId={partId} initialPhotoUri={photoUri} />;
 }
