@@ -69,6 +69,31 @@ test('unsafe result and its repair', async ({ api, page, phone }) => {
   await captureScreen(page, 'result-repaired');
 });
 
+test('long model text', async ({ api, page, phone }) => {
+  const account = await api.createAccount();
+  const scan = await api.createScan(account, await api.createBike(account));
+  const title = 'Several outer plates near the quick link have hairline cracks around their pins';
+  const paragraph = `${title}. `.repeat(4);
+  await page.route(SCAN_DETAIL_URL, async (route) => {
+    const json = {
+      ...scan,
+      safetyRisk: 'caution',
+      safetySummary: paragraph,
+      modelName: 'organisation/vision-language-model-72b-instruct-2027-01-quantised',
+      issues: [{ ...scan.issues[0], title, explanation: paragraph }],
+      actionItems: [{ ...scan.actionItems[0], text: `${title}, so replace the chain.` }],
+    };
+    await route.fulfill({ response: await route.fetch(), json });
+  });
+  await phone.launch(account);
+  await phone.tapButton(/^Chain/);
+  await expect(page.getByRole('img', { name: 'Your photo' })).toBeVisible();
+  await captureScreen(page, 'result-long-text');
+
+  await phone.findText(/^AI model/).scrollIntoViewIfNeeded();
+  await captureScreen(page, 'result-long-text-end');
+});
+
 test('loading, offline and deleted', async ({ api, page, phone }) => {
   const account = await api.createAccount();
   const scan = await api.createScan(account, await api.createBike(account));

@@ -47,7 +47,7 @@ export function AnalysingView({ header, scan, isUploaded }: AnalysingViewProps):
           <Callout
             icon="cloud-off-outline"
             title={isUploaded ? 'You’re offline' : 'Will analyse when online'}
-            message="Your scan is saved. It carries on by itself when you have a connection and the app is open."
+            message="It carries on by itself once the app has a connection."
           />
         )}
         {isTimedOut && (

@@ -59,7 +59,7 @@ export function DeleteScanModal({
       {isUnresolvedUnsafe && (
         <Callout
           tone="danger"
-          title="No repair is recorded"
+          title="Not marked as fixed"
           message="This scan says not to ride. Deleting it removes the warning, but the bike stays unsafe until it’s fixed."
         />
       )}

@@ -10,7 +10,6 @@ import {
   type IconName,
 } from '@/components/shared';
 import { useIsShortScreen } from '@/hooks/useIsShortScreen';
-import { colors } from '@/theme';
 import type { ScanKind } from '@/types/api';
 
 interface FailureLayoutProps {
@@ -46,7 +45,7 @@ export function FailureLayout({
           )}
           <EmptyView icon={icon} tone="watch" title={title} message={reason}>
             {remark && (
-              <AppText color={colors.textSecondary} align="center">
+              <AppText variant="caption" align="center">
                 {remark}
               </AppText>
             )}

@@ -6,6 +6,7 @@ import { pressButton, renderSignedInApp } from '@test/renderApp';
 import { focusManager } from '@tanstack/react-query';
 import { act, fireEvent, screen, userEvent, waitFor } from '@testing-library/react-native';
 import { getPendingResultAsync, launchImageLibraryAsync } from 'expo-image-picker';
+import { BackHandler } from 'react-native';
 import type { AppServices } from '@/services/appServices';
 import { deviceMediaStorage } from '@/services/localMediaStorage';
 import { updatePreferences } from '@/stores/preferencesStore';
@@ -293,6 +294,18 @@ describe('preview', () => {
     await pressButton('Take photo');
 
     expect(await screen.findByDisplayValue('It skips')).toBeOnTheScreen();
+  });
+
+  it('returns to the camera on the system back button', async () => {
+    const addBackListener = jest.spyOn(BackHandler, 'addEventListener');
+    await openPhotoScan();
+    await openCamera();
+    await pressButton('Take photo');
+    await screen.findByRole('button', { name: 'Analyse' });
+
+    act(() => void addBackListener.mock.lastCall?.[1]({ type: 'hardwareBackPress', timeStamp: 0 }));
+
+    expect(await screen.findByTestId('camera')).toBeOnTheScreen();
   });
 
   it('asks before closing discards a note', async () => {

@@ -75,7 +75,8 @@ export function PreviewStep({
   );
   const replaceButton = (
     <Button
-      label={isFromCamera ? 'Retake' : 'Change photo'}
+      label={isFromCamera ? 'Retake' : 'Change'}
+      aria-label={isFromCamera ? 'Retake' : 'Change photo'}
       icon={isFromCamera ? 'camera-retake-outline' : 'image-outline'}
       variant={isPhotoUnreadable ? 'filled' : 'outlined'}
       isDisabled={isSubmitting}
@@ -91,7 +92,7 @@ export function PreviewStep({
             icon="image-broken-variant"
             tone="watch"
             title="We can’t use this photo"
-            message="The file may be damaged, or your phone may be out of space. Try another photo."
+            message="The file may be damaged, or your phone may be out of space. Try another one."
           />
         </ScrollContent>
       </Screen>

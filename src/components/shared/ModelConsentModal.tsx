@@ -9,7 +9,7 @@ export function ModelConsentModal({ consent }: { consent: ModelConsent }): React
       isVisible={consent.isRequested}
       icon="shield-check-outline"
       title="Send scans to an AI model?"
-      message="Your photos or recordings, notes and bike details go to an AI model, which another company may run. Your e-mail address does not."
+      message="Your photos or recordings, notes and bike details go to an AI model, which another company may run. Your e-mail address isn’t sent."
       confirmLabel="Agree"
       cancelLabel="Not now"
       onConfirm={consent.grantConsent}
