@@ -1,6 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import NetInfo from '@react-native-community/netinfo';
 import { File, Paths } from 'expo-file-system';
+import { AppState } from 'react-native';
 import { PERSISTED_STORES } from '@/stores/restoreStores';
 
 let isPhoneOnline = true;
@@ -11,6 +12,17 @@ NetInfo.addEventListener.mockImplementation((listener) => {
   listener({ isConnected: isPhoneOnline });
   return () => netInfoListeners.delete(listener);
 });
+
+const appStateListeners = new Set<(appState: string) => void>();
+
+AppState.addEventListener.mockImplementation((_eventName, listener) => {
+  appStateListeners.add(listener);
+  return { remove: () => appStateListeners.delete(listener) };
+});
+
+export function setAppState(appState: 'active' | 'background') {
+  appStateListeners.forEach((listener) => listener(appState));
+}
 
 export function getIsPhoneOnline() {
   return isPhoneOnline;
