@@ -103,3 +103,14 @@ test('"Go to the next step" scrolls to the first open step', async ({ api, page,
 
   await expect(getStep(page, 6)).toBeInViewport({ ratio: 1 });
 });
+
+test('"Go to the next step" does not skip the battery warning', async ({ api, page, phone }) => {
+  const { account } = await createGuide(api);
+  await phone.launch(account);
+  await openGuide(phone);
+
+  await phone.tapButton('Go to the next step');
+
+  await expect(getStep(page, 2)).toBeInViewport();
+  await expect(phone.findText(/remove the battery/)).toBeInViewport({ ratio: 1 });
+});

@@ -77,6 +77,7 @@ test('damaged battery', async ({ api, page, phone }) => {
     procedureId: damagedBattery.id,
     title: damagedBattery.title,
     summary: damagedBattery.summary,
+    safetyWarning: scan.guide?.safetyWarning?.replace(/ Refit.*/, '') ?? null,
     tools: [],
     parts: damagedBattery.steps.flatMap(({ parts }) => parts ?? []),
     steps: damagedBattery.steps.map(({ instruction, warning = null }, index) => ({

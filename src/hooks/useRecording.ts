@@ -1,6 +1,7 @@
 import { useAudioRecorder } from 'expo-audio';
 import { useEffect, useEffectEvent, useMemo, useRef, useState } from 'react';
-import { AppState } from 'react-native';
+import { AppState, type AppStateStatus } from 'react-native';
+import { createStore, useStore } from 'zustand';
 import { RECORDING_OPTIONS } from '@/services/audioRecorder';
 import { getMeterLevel, MAX_RECORDING_MS, MIN_RECORDING_MS } from '@/utils/recording';
 import { useServices } from './useServices';
@@ -42,7 +43,10 @@ export function useRecording(): Recording {
     () => createAudioRecorder(nativeRecorder),
     [createAudioRecorder, nativeRecorder],
   );
-  const [state, setState] = useState<RecordingState>({ status: 'idle' });
+  // Polls and presses can arrive before React renders, so they read the store and not `state`.
+  const [store] = useState(() => createStore<RecordingState>(() => ({ status: 'idle' })));
+  const state = useStore(store);
+  const setState = (nextState: RecordingState): void => store.setState(nextState, true);
   const isMounted = useRef(false);
   const isTransitioning = useRef(false);
 
@@ -78,27 +82,47 @@ export function useRecording(): Recording {
     return { status: 'recorded', uri, isInterrupted, durationMs, levels };
   }
 
+  function startRecording(): void {
+    if (store.getState().status !== 'recording') void runTransition(startRecorder);
+  }
+
   function finishRecording(isInterrupted: boolean): void {
-    if (state.status === 'recording') void runTransition(() => stopRecorder(state, isInterrupted));
+    const latestState = store.getState();
+    if (latestState.status === 'recording')
+      void runTransition(() => stopRecorder(latestState, isInterrupted));
   }
 
   const pollRecorder = useEffectEvent(() => {
-    if (state.status !== 'recording' || isTransitioning.current) return;
+    const latestState = store.getState();
+    if (latestState.status !== 'recording' || isTransitioning.current) return;
     const { isRecording, durationMs, levelDbfs } = recorder.getStatus();
 
     if (isRecording && durationMs < MAX_RECORDING_MS) {
-      setState({ ...state, durationMs, levels: [...state.levels, getMeterLevel(levelDbfs)] });
-    } else if (isRecording || state.durationMs >= MAX_RECORDING_MS - TIME_LIMIT_TOLERANCE_MS) {
-      void runTransition(() => stopRecorder({ ...state, durationMs: MAX_RECORDING_MS }, false));
+      setState({
+        ...latestState,
+        durationMs,
+        levels: [...latestState.levels, getMeterLevel(levelDbfs)],
+      });
+    } else if (
+      isRecording ||
+      latestState.durationMs >= MAX_RECORDING_MS - TIME_LIMIT_TOLERANCE_MS
+    ) {
+      void runTransition(() =>
+        stopRecorder({ ...latestState, durationMs: MAX_RECORDING_MS }, false),
+      );
     } else {
       // A call pauses the recorder on iOS. Stopping it prevents a resumption with a gap.
       finishRecording(true);
     }
   });
 
-  const handleAppStateChange = useEffectEvent(async (appState: string) => {
+  const handleAppStateChange = useEffectEvent(async (appState: AppStateStatus) => {
     if (appState === 'background') finishRecording(true);
-    if (appState === 'active' && state.status === 'denied' && (await recorder.hasPermission())) {
+    if (
+      appState === 'active' &&
+      store.getState().status === 'denied' &&
+      (await recorder.hasPermission())
+    ) {
       setState({ status: 'idle' });
     }
   });
@@ -123,7 +147,7 @@ export function useRecording(): Recording {
 
   return {
     state,
-    start: () => void runTransition(startRecorder),
+    start: startRecording,
     stop: () => finishRecording(false),
     reset: () => setState({ status: 'idle' }),
   };

@@ -3,7 +3,7 @@ import { useState, type ReactElement } from 'react';
 import { AccessibilityInfo } from 'react-native';
 import { ResultSkeleton } from '@/components/Result/ResultSkeleton';
 import { ResultView } from '@/components/Result/ResultView';
-import { Button, EmptyView, QueryErrorView, Screen, ScrollContent } from '@/components/shared';
+import { DeletedScanView, QueryErrorView, Screen, ScrollContent } from '@/components/shared';
 import { useScanState } from '@/hooks/useScanState';
 import { useTransitionEffect } from '@/hooks/useTransitionEffect';
 import type { SafetyRisk } from '@/types/api';
@@ -48,15 +48,7 @@ export function ScanScreen({ navigation, route }: RootScreenProps<'Scan'>): Reac
     }
     // The rider's own deletion removes the scan a moment before this screen closes.
     if (state.status === 'loading' || openDialog === 'delete') return <ResultSkeleton />;
-    return (
-      <EmptyView
-        icon="delete-empty-outline"
-        title="This scan is gone"
-        message="It was deleted, perhaps on another phone."
-      >
-        <Button label="Go back" onPress={navigation.goBack} />
-      </EmptyView>
-    );
+    return <DeletedScanView onBack={navigation.goBack} />;
   }
 
   function renderContent(): ReactElement {

@@ -13,26 +13,36 @@ interface ChecklistProps {
   guide: Guide;
   /** Scrolls with the steps, above them. */
   header: ReactNode;
+  /** Directly above step 1. Scrolling to step 1 keeps it in view. */
+  warning: ReactNode;
   /** Scrolls with the steps, below them. */
   footer: ReactNode;
   onRecordRepair: () => void;
 }
 
-export function Checklist({ guide, header, footer, onRecordRepair }: ChecklistProps): ReactElement {
+export function Checklist({
+  guide,
+  header,
+  warning,
+  footer,
+  onRecordRepair,
+}: ChecklistProps): ReactElement {
   const { steps, updateStepCompletion } = useChecklist(guide);
   const isMotionReduced = useReducedMotion();
   const scrollViewRef = useRef<ScrollView>(null);
   const contentRef = useRef<View>(null);
+  const warningRef = useRef<View>(null);
   const currentStepRef = useRef<View>(null);
   const currentStep = steps.find(({ done }) => !done);
 
   function scrollToCurrentStep(): void {
     const animated = !isMotionReduced;
-    if (!currentStepRef.current || !contentRef.current) {
+    const target = currentStep === steps[0] ? warningRef.current : currentStepRef.current;
+    if (!target || !contentRef.current) {
       scrollViewRef.current?.scrollToEnd({ animated });
       return;
     }
-    currentStepRef.current.measureLayout(contentRef.current, (_x, y) =>
+    target.measureLayout(contentRef.current, (_x, y) =>
       scrollViewRef.current?.scrollTo({ y, animated }),
     );
   }
@@ -47,7 +57,10 @@ export function Checklist({ guide, header, footer, onRecordRepair }: ChecklistPr
       <ScrollContent ref={scrollViewRef} contentContainerStyle={styles.scrollContent}>
         <View ref={contentRef} style={styles.content}>
           {header}
-          <SectionLabel>Steps</SectionLabel>
+          <View ref={warningRef} style={styles.content}>
+            {warning}
+            <SectionLabel>Steps</SectionLabel>
+          </View>
           {steps.map((step) => (
             // The highlight is outside the memoised step, so moving it re-renders no step.
             <View key={step.id} ref={step === currentStep ? currentStepRef : undefined}>

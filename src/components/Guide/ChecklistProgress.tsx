@@ -24,7 +24,7 @@ export function ChecklistProgress({
       />
       <AppText variant="heading" isTabular>{`${doneCount}/${stepCount}`}</AppText>
       <IconButton
-        icon="arrow-down-circle-outline"
+        icon="chevron-double-down"
         label="Go to the next step"
         color={colors.accentText}
         onPress={onScrollToCurrentStep}

@@ -20,7 +20,7 @@ export function CompletionCard({ isComplete, onRecordRepair }: CompletionCardPro
           <AppText variant="heading" role="heading">
             {isComplete ? 'All steps done' : 'Finished the job?'}
           </AppText>
-          <AppText variant="caption">Record the repair to keep your bike’s status right.</AppText>
+          <AppText variant="caption">Add the repair to your bike’s history.</AppText>
         </View>
       </View>
       <Button

@@ -59,7 +59,6 @@ export function GuideContent({ scan, guide }: { scan: Scan; guide: Guide }): Rea
       )}
       {isEmergency && batteryWarning}
       <GuideOverview guide={guide} />
-      {!isEmergency && batteryWarning}
     </>
   );
 
@@ -74,7 +73,7 @@ export function GuideContent({ scan, guide }: { scan: Scan; guide: Guide }): Rea
       />
       {!isOnline && (
         <AppText variant="caption" align="center">
-          Regenerating needs a connection. Your ticks are saved on this phone and sync later.
+          Regenerating needs a connection. Your ticks are saved and will sync later.
         </AppText>
       )}
     </>
@@ -85,7 +84,13 @@ export function GuideContent({ scan, guide }: { scan: Scan; guide: Guide }): Rea
       {regeneration.isPending ? (
         <GuideSkeleton status={REGENERATING_STATUS} />
       ) : (
-        <Checklist guide={guide} header={header} footer={footer} onRecordRepair={openRepairForm} />
+        <Checklist
+          guide={guide}
+          header={header}
+          warning={!isEmergency && batteryWarning}
+          footer={footer}
+          onRecordRepair={openRepairForm}
+        />
       )}
       <ConfirmationModal
         isVisible={isConfirming}

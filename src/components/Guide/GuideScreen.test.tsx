@@ -231,3 +231,13 @@ describe('before the first guide exists', () => {
     expect(await screen.findByText('0/6')).toBeVisible();
   });
 });
+
+it('explains that the scan was deleted while the guide was open', async () => {
+  const api = await openGuide();
+
+  api.scans = [];
+  setPhoneOnline(false);
+  setPhoneOnline(true);
+
+  expect(await screen.findByText('This scan is gone')).toBeVisible();
+});

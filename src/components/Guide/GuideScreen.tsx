@@ -1,8 +1,14 @@
 import { useKeepAwake } from 'expo-keep-awake';
 import type { ReactElement } from 'react';
-import { AppBar, QueryErrorView, Screen, ScrollContent } from '@/components/shared';
+import {
+  AppBar,
+  DeletedScanView,
+  QueryErrorView,
+  Screen,
+  ScrollContent,
+} from '@/components/shared';
 import { useBike } from '@/hooks/useBikes';
-import { useScan } from '@/hooks/useScans';
+import { useScanState } from '@/hooks/useScanState';
 import type { RootScreenProps } from '@/types/navigation';
 import { getPartId, getPartLabel } from '@/utils/parts';
 import { joinDetails } from '@/utils/text';
@@ -12,7 +18,8 @@ import { GuideSkeleton } from './GuideSkeleton';
 import { PendingGuideView } from './PendingGuideView';
 
 export function GuideScreen({ navigation, route }: RootScreenProps<'Guide'>): ReactElement {
-  const { data: scan, error, isFetching, refetch } = useScan(route.params.scanId);
+  const state = useScanState(route.params.scanId);
+  const scan = state.status === 'done' ? state.scan : undefined;
   const bike = useBike(scan?.bikeId);
   const guide = scan?.guide;
   useKeepAwake(undefined, { suppressDeactivateWarnings: true });
@@ -21,10 +28,14 @@ export function GuideScreen({ navigation, route }: RootScreenProps<'Guide'>): Re
     // The key resets the scroll position and any regeneration error when the guide is replaced.
     if (guide) return <GuideContent key={guide.id} scan={scan} guide={guide} />;
     if (scan) return <PendingGuideView scanId={scan.id} />;
-    if (!error) return <GuideSkeleton />;
+    if (state.status === 'loading') return <GuideSkeleton />;
     return (
       <ScrollContent>
-        <QueryErrorView error={error} isRetrying={isFetching} onRetry={() => void refetch()} />
+        {state.status === 'unavailable' ? (
+          <QueryErrorView error={state.error} onRetry={state.refetch} />
+        ) : (
+          <DeletedScanView onBack={() => navigation.popToTop()} />
+        )}
       </ScrollContent>
     );
   }

@@ -39,7 +39,7 @@ export function PendingGuideView({ scanId }: { scanId: string }): ReactElement {
         message={
           generation.error
             ? getErrorMessage(generation.error)
-            : 'It took too long. Asking again doesn’t use a scan.'
+            : 'It is taking longer than it should. Asking again doesn’t use one of your scans.'
         }
         onRetry={() => generation.mutate()}
       />

@@ -46,8 +46,11 @@ export function RecordingSetup({
   const tips: { icon: IconName; text: string }[] = [
     { icon: 'bike', text: RECORDING_INSTRUCTIONS[details.noiseCondition] },
     { icon: 'cellphone-sound', text: 'Hold the phone near the noise, clear of moving parts.' },
-    { icon: 'headphones-off', text: 'Find a quiet spot and disconnect any earbuds.' },
-    { icon: 'timer-outline', text: 'Tap the red button and record 5 to 30 seconds.' },
+    {
+      icon: 'headphones-off',
+      text: 'Find a quiet spot. Disconnect earbuds, or their microphone is used.',
+    },
+    { icon: 'timer-outline', text: 'Record for 5 to 30 seconds.' },
   ];
 
   // The key resets the scroll position, so that a new problem is in view.

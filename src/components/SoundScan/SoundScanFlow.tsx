@@ -143,7 +143,7 @@ export function SoundScanFlow({ bike, initialArea }: SoundScanFlowProps): ReactE
       <DiscardChangesModal
         guard={discardGuard}
         title="Discard this scan?"
-        message="Your recording and note haven’t been saved."
+        message="It hasn’t been analysed yet. The recording and any note will be lost."
       />
     </>
   );

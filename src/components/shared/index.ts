@@ -11,6 +11,7 @@ export * from './Card';
 export * from './Chip';
 export * from './ConfirmationModal';
 export * from './DeletedBikeScreen';
+export * from './DeletedScanView';
 export * from './DiscardChangesModal';
 export * from './Divider';
 export * from './EmptyView';
