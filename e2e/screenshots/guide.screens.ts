@@ -1,4 +1,4 @@
-import type { Page } from '@playwright/test';
+import type { Page, Route } from '@playwright/test';
 import type { Guide, Scan } from '@/types/api';
 import { damagedBattery } from '../../server/src/modules/guides/procedures/damaged-battery';
 import { captureScreen } from '../support/captureScreen';
@@ -30,22 +30,20 @@ test('checklist', async ({ api, page, phone }) => {
   await captureScreen(page, 'guide-regenerate-confirmation');
 
   await api.setModelReply({ scenario: 'server_error', delayMs: 0 });
-  const { promise: isCaptured, resolve: releaseRequest } = createDeferred();
-  await page.route('**/guide', (route) => isCaptured.then(() => route.fallback()));
+  const heldRoute = new Promise<Route>((resolve) => void page.route('**/guide', resolve));
   await phone.tapButton('Regenerate');
   await expect(phone.findText('Writing a new guide…')).toBeVisible();
   await captureScreen(page, 'guide-regenerating');
 
-  releaseRequest();
+  await (await heldRoute).continue();
   await expect(phone.findText('We couldn’t write a new guide')).toBeVisible();
   await captureScreen(page, 'guide-regeneration-failed');
-});
 
-function createDeferred() {
-  let resolve = () => {};
-  const promise = new Promise<void>((resolvePromise) => (resolve = resolvePromise));
-  return { promise, resolve };
-}
+  await phone.tapButton('I fixed this');
+  await phone.tapButton('Save repair');
+  await phone.findText('Repair recorded').scrollIntoViewIfNeeded();
+  await captureScreen(page, 'guide-repair-recorded');
+});
 
 test('long guide', async ({ api, page, phone }) => {
   const account = await api.createAccount();

@@ -10,6 +10,8 @@ const POLL_INTERVAL_MS = 100;
 /** The native time limit can end the recording between two polls. */
 const TIME_LIMIT_TOLERANCE_MS = 1000;
 
+type StopReason = 'rider' | 'time_limit' | 'interruption';
+
 export type RecordingProblem = 'too_short' | 'interrupted' | 'recorder_failed';
 
 export interface RecordingProgress {
@@ -72,24 +74,26 @@ export function useRecording(): Recording {
 
   // The duration comes from the last poll because iOS reports 0 after a stop.
   async function stopRecorder(
-    { durationMs, levels }: RecordingProgress,
-    isInterrupted: boolean,
+    progress: RecordingProgress,
+    reason: StopReason,
   ): Promise<RecordingState> {
     const uri = await recorder.stop();
+    const durationMs = reason === 'time_limit' ? MAX_RECORDING_MS : progress.durationMs;
+    const isInterrupted = reason === 'interruption';
     if (durationMs < MIN_RECORDING_MS) {
       return { status: 'idle', problem: isInterrupted ? 'interrupted' : 'too_short' };
     }
-    return { status: 'recorded', uri, isInterrupted, durationMs, levels };
+    return { status: 'recorded', uri, isInterrupted, durationMs, levels: progress.levels };
   }
 
   function startRecording(): void {
     if (store.getState().status !== 'recording') void runTransition(startRecorder);
   }
 
-  function finishRecording(isInterrupted: boolean): void {
+  function finishRecording(reason: StopReason): void {
     const latestState = store.getState();
-    if (latestState.status === 'recording')
-      void runTransition(() => stopRecorder(latestState, isInterrupted));
+    if (latestState.status !== 'recording') return;
+    void runTransition(() => stopRecorder(latestState, reason));
   }
 
   const pollRecorder = useEffectEvent(() => {
@@ -97,34 +101,22 @@ export function useRecording(): Recording {
     if (latestState.status !== 'recording' || isTransitioning.current) return;
     const { isRecording, durationMs, levelDbfs } = recorder.getStatus();
 
-    if (isRecording && durationMs < MAX_RECORDING_MS) {
-      setState({
-        ...latestState,
-        durationMs,
-        levels: [...latestState.levels, getMeterLevel(levelDbfs)],
-      });
-    } else if (
-      isRecording ||
-      latestState.durationMs >= MAX_RECORDING_MS - TIME_LIMIT_TOLERANCE_MS
-    ) {
-      void runTransition(() =>
-        stopRecorder({ ...latestState, durationMs: MAX_RECORDING_MS }, false),
-      );
-    } else {
+    if (!isRecording) {
       // A call pauses the recorder on iOS. Stopping it prevents a resumption with a gap.
-      finishRecording(true);
+      const isNearLimit = latestState.durationMs >= MAX_RECORDING_MS - TIME_LIMIT_TOLERANCE_MS;
+      finishRecording(isNearLimit ? 'time_limit' : 'interruption');
+    } else if (durationMs >= MAX_RECORDING_MS) {
+      finishRecording('time_limit');
+    } else {
+      const levels = [...latestState.levels, getMeterLevel(levelDbfs)];
+      setState({ status: 'recording', durationMs, levels });
     }
   });
 
   const handleAppStateChange = useEffectEvent(async (appState: AppStateStatus) => {
-    if (appState === 'background') finishRecording(true);
-    if (
-      appState === 'active' &&
-      store.getState().status === 'denied' &&
-      (await recorder.hasPermission())
-    ) {
-      setState({ status: 'idle' });
-    }
+    if (appState === 'background') finishRecording('interruption');
+    const shouldRecheck = appState === 'active' && store.getState().status === 'denied';
+    if (shouldRecheck && (await recorder.hasPermission())) setState({ status: 'idle' });
   });
 
   useEffect(() => {
@@ -148,7 +140,7 @@ export function useRecording(): Recording {
   return {
     state,
     start: startRecording,
-    stop: () => finishRecording(false),
+    stop: () => finishRecording('rider'),
     reset: () => setState({ status: 'idle' }),
   };
 }

@@ -4,12 +4,13 @@ import { useReducedMotion } from 'react-native-reanimated';
 import { Card, ScrollContent, SectionLabel } from '@/components/shared';
 import { useChecklist } from '@/hooks/useGuide';
 import { spacing } from '@/theme';
-import type { Guide } from '@/types/api';
+import type { Guide, Scan } from '@/types/api';
 import { ChecklistProgress } from './ChecklistProgress';
 import { ChecklistStep } from './ChecklistStep';
 import { CompletionCard } from './CompletionCard';
 
 interface ChecklistProps {
+  scan: Scan;
   guide: Guide;
   /** Scrolls with the steps, above them. */
   header: ReactNode;
@@ -17,16 +18,9 @@ interface ChecklistProps {
   warning: ReactNode;
   /** Scrolls with the steps, below them. */
   footer: ReactNode;
-  onRecordRepair: () => void;
 }
 
-export function Checklist({
-  guide,
-  header,
-  warning,
-  footer,
-  onRecordRepair,
-}: ChecklistProps): ReactElement {
+export function Checklist({ scan, guide, header, warning, footer }: ChecklistProps): ReactElement {
   const { steps, updateStepCompletion } = useChecklist(guide);
   const isMotionReduced = useReducedMotion();
   const scrollViewRef = useRef<ScrollView>(null);
@@ -69,7 +63,7 @@ export function Checklist({
               </Card>
             </View>
           ))}
-          <CompletionCard isComplete={!currentStep} onRecordRepair={onRecordRepair} />
+          <CompletionCard scan={scan} isComplete={!currentStep} />
           {footer}
         </View>
       </ScrollContent>

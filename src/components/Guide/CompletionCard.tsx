@@ -1,34 +1,56 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { AppText, Button, Card, IconBox } from '@/components/shared';
+import { useRootNavigation } from '@/hooks/useRootNavigation';
+import { useServiceRecords } from '@/hooks/useServiceRecords';
 import { colors, createGlow, spacing } from '@/theme';
+import type { Scan } from '@/types/api';
+import { getPartId } from '@/utils/parts';
+import { isScanResolvedBy } from '@/utils/unsafeScans';
+
+const STAGE_CONTENT = {
+  incomplete: { icon: 'flag-checkered', tone: 'neutral', title: 'Finished the job?' },
+  complete: { icon: 'check-decagram-outline', tone: 'good', title: 'All steps done' },
+  recorded: { icon: 'wrench-check-outline', tone: 'good', title: 'Repair recorded' },
+} as const;
 
 interface CompletionCardProps {
+  scan: Scan;
   isComplete: boolean;
-  onRecordRepair: () => void;
 }
 
-export function CompletionCard({ isComplete, onRecordRepair }: CompletionCardProps): ReactElement {
+export function CompletionCard({ scan, isComplete }: CompletionCardProps): ReactElement {
+  const navigation = useRootNavigation();
+  const isRecorded = useServiceRecords().data?.some((record) => isScanResolvedBy(scan, record));
+  const checklistStage = isComplete ? 'complete' : 'incomplete';
+  const { icon, tone, title } = STAGE_CONTENT[isRecorded ? 'recorded' : checklistStage];
+
+  function openRepairForm(): void {
+    const { id: scanId, bikeId } = scan;
+    navigation.navigate('ServiceRecordForm', { bikeId, scanId, partId: getPartId(scan) });
+  }
+
   return (
     <Card style={[styles.card, isComplete && styles.complete]}>
       <View style={styles.row}>
-        <IconBox
-          icon={isComplete ? 'check-decagram-outline' : 'flag-checkered'}
-          tone={isComplete ? 'good' : 'neutral'}
-        />
+        <IconBox icon={icon} tone={tone} />
         <View style={styles.text}>
           <AppText variant="heading" role="heading">
-            {isComplete ? 'All steps done' : 'Finished the job?'}
+            {title}
           </AppText>
-          <AppText variant="caption">Add the repair to your bike’s history.</AppText>
+          <AppText variant="caption">
+            {isRecorded ? 'It’s in your bike’s history.' : 'Add the repair to your bike’s history.'}
+          </AppText>
         </View>
       </View>
-      <Button
-        label="I fixed this"
-        icon="check"
-        variant={isComplete ? 'filled' : 'accent-outlined'}
-        onPress={onRecordRepair}
-      />
+      {!isRecorded && (
+        <Button
+          label="I fixed this"
+          icon="check"
+          variant={isComplete ? 'filled' : 'accent-outlined'}
+          onPress={openRepairForm}
+        />
+      )}
     </Card>
   );
 }

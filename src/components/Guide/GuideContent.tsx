@@ -7,7 +7,6 @@ import { useRootNavigation } from '@/hooks/useRootNavigation';
 import type { Guide, Scan } from '@/types/api';
 import { getErrorMessage } from '@/utils/errorMessages';
 import { isDamagedBatteryGuide } from '@/utils/guides';
-import { getPartId } from '@/utils/parts';
 import { Checklist } from './Checklist';
 import { GuideOverview } from './GuideOverview';
 import { GuideSkeleton } from './GuideSkeleton';
@@ -30,11 +29,6 @@ export function GuideContent({ scan, guide }: { scan: Scan; guide: Guide }): Rea
     regeneration.mutate(undefined, {
       onSuccess: () => Toast.show({ type: 'success', text1: 'Your new guide is ready' }),
     });
-  }
-
-  function openRepairForm(): void {
-    const { id: scanId, bikeId } = scan;
-    navigation.navigate('ServiceRecordForm', { bikeId, scanId, partId: getPartId(scan) });
   }
 
   const batteryWarning = guide.safetyWarning && (
@@ -85,11 +79,11 @@ export function GuideContent({ scan, guide }: { scan: Scan; guide: Guide }): Rea
         <GuideSkeleton status={REGENERATING_STATUS} />
       ) : (
         <Checklist
+          scan={scan}
           guide={guide}
           header={header}
           warning={!isEmergency && batteryWarning}
           footer={footer}
-          onRecordRepair={openRepairForm}
         />
       )}
       <ConfirmationModal

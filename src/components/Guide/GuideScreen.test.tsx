@@ -139,12 +139,13 @@ describe('checklist', () => {
     expect(await screen.findByText('All steps done')).toBeVisible();
   });
 
-  it('opens the repair form from "I fixed this"', async () => {
+  it('shows the repair as recorded after "I fixed this" is saved', async () => {
     await openGuide();
 
     await pressButton('I fixed this');
+    await pressButton('Save repair');
 
-    expect(await screen.findByRole('button', { name: 'Save repair' })).toBeVisible();
+    expect(await screen.findByText('Repair recorded')).toBeVisible();
   });
 });
 

@@ -9,6 +9,8 @@ import { deviceMediaStorage } from '@/services/localMediaStorage';
 import { getQueuedScans } from '@/stores/scanQueueStore';
 import { formatTimer } from '@/utils/recording';
 
+afterEach(() => setAppState('active'));
+
 async function openSoundScan(services: Partial<AppServices> = {}) {
   const api = mockApi({ user: buildUser({ isPro: true }) });
   await renderSignedInApp(services);
@@ -161,7 +163,6 @@ describe('recording', () => {
 
     expect(await screen.findByText(/We kept what was recorded/)).toBeVisible();
     expect(screen.getByText('0:08')).toBeVisible();
-    setAppState('active');
   });
 
   it('asks for a new recording when a call pauses it before 5 s', async () => {
