@@ -1,6 +1,6 @@
 import type { Scan } from '@/types/api';
 import { expect, test } from './support/fixtures';
-import { completeSteps, getStep, openGuide } from './support/guide';
+import { completeSteps, getStep, openGuide, replaceGuide } from './support/guide';
 import type { Account, TestApi } from './support/testApi';
 
 async function createGuide(api: TestApi) {
@@ -113,4 +113,18 @@ test('"Go to the next step" does not skip the battery warning', async ({ api, pa
 
   await expect(getStep(page, 2)).toBeInViewport();
   await expect(phone.findText(/remove the battery/)).toBeInViewport({ ratio: 1 });
+});
+
+test('"Try again" requests a guide that did not arrive in time', async ({ api, page, phone }) => {
+  const { account, scan } = await createGuide(api);
+  await replaceGuide(page, scan, null);
+  await page.clock.install();
+  await phone.launch(account);
+  await openGuide(phone);
+  await expect(phone.findText('Writing your guide…')).toBeVisible();
+  await page.clock.fastForward(45_000);
+
+  await phone.tapButton('Try again');
+
+  await expect(getStep(page, 1)).toBeVisible();
 });

@@ -1,14 +1,9 @@
-import type { Page, Route } from '@playwright/test';
-import type { Guide, Scan } from '@/types/api';
+import type { Route } from '@playwright/test';
+import type { Guide } from '@/types/api';
 import { damagedBattery } from '../../server/src/modules/guides/procedures/damaged-battery';
 import { captureScreen } from '../support/captureScreen';
 import { expect, test } from '../support/fixtures';
-import { completeSteps, getStep, openGuide } from '../support/guide';
-
-/** Replaces the guide in every response of the scan's detail. */
-function replaceGuide(page: Page, scan: Scan, guide: Guide | null) {
-  return page.route(`**/scans/${scan.id}`, (route) => route.fulfill({ json: { ...scan, guide } }));
-}
+import { completeSteps, getStep, openGuide, replaceGuide } from '../support/guide';
 
 test('checklist', async ({ api, page, phone }) => {
   const account = await api.createAccount();

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Chip, getPartGlyphName, OptionTile, SectionLabel } from '@/components/shared';
 import { spacing } from '@/theme';
@@ -9,7 +9,11 @@ interface NoiseFieldsProps {
   onChange: (details: NoiseDetails) => void;
 }
 
-export function NoiseFields({ details, onChange }: NoiseFieldsProps): ReactElement {
+// Memoised because the screen renders ten times a second during a recording.
+export const NoiseFields = memo(function NoiseFields({
+  details,
+  onChange,
+}: NoiseFieldsProps): ReactElement {
   return (
     <View style={styles.fields}>
       <SectionLabel style={styles.firstLabel}>Where is the noise?</SectionLabel>
@@ -41,7 +45,7 @@ export function NoiseFields({ details, onChange }: NoiseFieldsProps): ReactEleme
       </View>
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   fields: { gap: spacing.sm },
