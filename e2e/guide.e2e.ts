@@ -128,3 +128,23 @@ test('"Try again" requests a guide that did not arrive in time', async ({ api, p
 
   await expect(getStep(page, 1)).toBeVisible();
 });
+
+test('a completed step does not flicker while it syncs', async ({ api, page, phone }) => {
+  const { account } = await createGuide(api);
+  await phone.launch(account);
+  await openGuide(phone);
+  const previousValues = await getStep(page, 1).evaluateHandle((step) => {
+    const values: (string | null)[] = [];
+    new MutationObserver((mutations) =>
+      values.push(...mutations.map(({ oldValue }) => oldValue)),
+    ).observe(step, { attributeFilter: ['aria-checked'], attributeOldValue: true });
+    return values;
+  });
+  const syncResponse = page.waitForResponse('**/steps');
+
+  await getStep(page, 1).click();
+  const { steps } = await (await syncResponse).json();
+  await phone.waitUntilStored(`"done":true,"updatedAt":"${steps[0].updatedAt}"`);
+
+  expect(await previousValues.jsonValue()).toEqual(['false']);
+});

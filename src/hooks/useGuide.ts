@@ -6,6 +6,7 @@ import { queryKeys } from '@/sync/queries';
 import type { Guide } from '@/types/api';
 import { applyStepChanges } from '@/utils/unsyncedChanges';
 import { useActiveSession } from './useActiveSession';
+import { useScan } from './useScans';
 import { useApplyChange, useUnsyncedChanges } from './useUnsyncedChanges';
 
 interface Checklist {
@@ -18,7 +19,10 @@ interface Checklist {
 export function useChecklist(guide: Guide): Checklist {
   const { id: guideId, scanId } = guide;
   const applyChange = useApplyChange();
-  const { steps } = applyStepChanges(guide, useUnsyncedChanges());
+  // A synced change leaves the store one render before the `guide` argument includes it.
+  const cachedGuide = useScan(scanId).data?.guide;
+  const latestGuide = cachedGuide?.id === guideId ? cachedGuide : guide;
+  const { steps } = applyStepChanges(latestGuide, useUnsyncedChanges());
 
   const updateStepCompletion = useCallback(
     (stepId: string, done: boolean) => {
