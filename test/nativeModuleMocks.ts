@@ -21,5 +21,7 @@ jest.mock(
     ({ children }: { children: unknown }) =>
       children,
 );
+// On Android the picker requires its native modules at import.
+jest.mock('@react-native-community/datetimepicker', () => 'DateTimePicker');
 jest.mock('expo-audio', () => jest.requireActual('./expoAudioMock'));
 jest.mock('expo-crypto', () => ({ randomUUID: jest.requireActual('node:crypto').randomUUID }));
