@@ -6,7 +6,7 @@ import { startWorkers } from './workers.js';
 /** Time for a request's work other than its one model call. */
 const DRAIN_MARGIN_MS = 5_000;
 
-export interface RunningServer {
+interface RunningServer {
   port: number;
   /** Finishes active requests and jobs, then closes the dependencies. */
   stop(): Promise<void>;

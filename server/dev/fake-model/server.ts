@@ -10,7 +10,7 @@ const DEFAULT_DELAY_MS = 1_500;
 /** Longer than the 45 s after which the app offers "Retry" and "Save for later". */
 export const SLOW_DELAY_MS = 50_000;
 
-export interface ModelEndpoint extends HttpListener {
+interface ModelEndpoint extends HttpListener {
   baseUrl: string;
 }
 

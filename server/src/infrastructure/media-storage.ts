@@ -48,7 +48,8 @@ export class MediaStorage {
   }
 
   async deleteUserMedia(userId: string): Promise<void> {
-    await rm(this.resolvePath(userId), { recursive: true, force: true });
+    // An upload in progress may add a file between the listing and the removal of the directory.
+    await rm(this.resolvePath(userId), { recursive: true, force: true, maxRetries: 3 });
   }
 
   private resolvePath(relativePath: string): string {

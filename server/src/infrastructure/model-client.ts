@@ -7,7 +7,7 @@ import { parseModelReply } from './model-reply.js';
 const MAX_COMPLETION_TOKENS = 4096;
 const MAX_RETRY_AFTER_SEC = 30;
 
-export type ModelConfig = Pick<
+type ModelConfig = Pick<
   Config,
   'MODEL_BASE_URL' | 'MODEL_NAME' | 'MODEL_API_KEY' | 'AUDIO_MODEL_NAME' | 'MODEL_TIMEOUT_MS'
 >;
@@ -25,7 +25,7 @@ export interface ModelRequest<Reply> {
   wavAudio?: Buffer;
 }
 
-export interface ModelResponse<Reply> {
+interface ModelResponse<Reply> {
   reply: Reply;
   modelName: string;
 }

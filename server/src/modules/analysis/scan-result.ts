@@ -19,7 +19,7 @@ const REPAIR_ACTION_ITEM = {
 
 type ActionItems = Diagnosis['actionItems'];
 
-export interface ScanResult extends Diagnosis {
+interface ScanResult extends Diagnosis {
   wearLevel: WearLevel;
   headline: string | null;
   highestUrgency: Urgency | null;

@@ -41,13 +41,13 @@ export async function uploadScan(
 
   await rateLimiters.modelRequests.consume(userId);
   const { file, scanColumns } = await getAnalyser(upload.kind).prepareMedia(media);
+  // Saved outside the transaction: file writes queue behind image processing in the thread pool.
+  const mediaPath = await mediaStorage.saveMedia(userId, file);
 
-  await runTransaction(db, async (transaction) => {
-    if (!(await checkNewScan(transaction, userId, upload, receivedAt))) return;
-
-    // Saved under the user's lock, so that a concurrent account deletion cannot miss the file.
-    const mediaPath = await mediaStorage.saveMedia(userId, file);
-    try {
+  let isInserted = false;
+  try {
+    await runTransaction(db, async (transaction) => {
+      if (!(await checkNewScan(transaction, userId, upload, receivedAt))) return;
       await transaction.insert(scans).values({
         ...upload,
         ...scanColumns,
@@ -57,12 +57,12 @@ export async function uploadScan(
         usageMonth: getUsageMonth(receivedAt),
       });
       await jobQueue.enqueue(transaction, 'analyse-scan', upload.id);
-    } catch (error) {
-      // An error from the commit itself keeps the file: that transaction may have succeeded.
-      await mediaStorage.deleteMedia(mediaPath);
-      throw error;
-    }
-  });
+      isInserted = true;
+    });
+  } finally {
+    // An error from the commit itself keeps the file, because that commit may have succeeded.
+    if (!isInserted) await mediaStorage.deleteMedia(mediaPath);
+  }
 
   jobQueue.wakeWorker('analyse-scan');
   return getScan(db, userId, upload.id);
