@@ -1,6 +1,7 @@
 import type { Page } from '@playwright/test';
 import { expect, test } from './support/fixtures';
-import { getDateDaysAgo } from './support/testApi';
+import { swipeRowLeft } from './support/forms';
+import { BikeHistory } from './support/historyData';
 
 function getChart(page: Page) {
   return page.getByRole('img', { name: /^Chain wear chart/ });
@@ -9,10 +10,9 @@ function getChart(page: Page) {
 test.describe('with chain scores of 20 and then 55', () => {
   test.beforeEach(async ({ api, page, phone }) => {
     const account = await api.createAccount();
-    const bike = await api.createBike(account);
-    const createdAt = getDateDaysAgo(30);
-    await api.createScan(account, bike, { scenario: 'good', wearScore: 20, createdAt });
-    await api.createScan(account, bike, { scenario: 'watch', wearScore: 55 });
+    const history = new BikeHistory(api, account, await api.createBike(account));
+    await history.addScan(20, 30);
+    await history.addScan(55, 0);
     await phone.launch(account);
     await phone.openTab('History');
     await page.getByRole('radio', { name: 'Chain' }).click();
@@ -31,4 +31,24 @@ test.describe('with chain scores of 20 and then 55', () => {
 
     await expect(page.getByRole('img', { name: 'Wear score 20 out of 100' })).toBeVisible();
   });
+});
+
+test('deleting a repair with a swipe brings the unsafe banner back', async ({
+  api,
+  page,
+  phone,
+}) => {
+  const account = await api.createAccount();
+  const history = new BikeHistory(api, account, await api.createBike(account));
+  await history.addScan(90, 2, { component: 'tire_front', scenario: 'unsafe' });
+  await history.addReplacement('tire_front', 1);
+  await phone.launch(account);
+  await phone.openTab('History');
+
+  await swipeRowLeft(page, /Front tire replaced/);
+  await phone.tapButton('Delete');
+  await page.getByRole('dialog').getByRole('button', { name: 'Delete' }).click();
+  await phone.openTab('Home');
+
+  await expect(phone.findText('Do not ride until fixed')).toBeVisible();
 });

@@ -1,6 +1,7 @@
 import type { Page } from '@playwright/test';
 import { captureScreen } from '../support/captureScreen';
 import { expect, test } from '../support/fixtures';
+import { swipeRowLeft } from '../support/forms';
 import { BikeHistory } from '../support/historyData';
 
 const MINUTE_IN_DAYS = 1 / 1440;
@@ -53,12 +54,7 @@ test('History with results and repairs', async ({ api, page, phone }) => {
   await captureTrend(page, 'Cassette', 'minute-apart');
   await captureTrend(page, 'Front tire', 'no-points');
 
-  await phone.findText('Front tire replaced').hover();
-  await page.mouse.down();
-  await page.mouse.move(0, (await phone.findText('Front tire replaced').boundingBox())!.y, {
-    steps: 10,
-  });
-  await page.mouse.up();
+  await swipeRowLeft(page, /Front tire replaced/);
   await expect(page.getByRole('button', { name: 'Delete' })).toBeVisible();
   await captureScreen(page, 'history-repair-actions');
   await phone.tapButton('Delete');

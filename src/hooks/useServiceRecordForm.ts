@@ -9,14 +9,13 @@ import { useScanSummaries } from './useScans';
 import { useServiceRecordActions, useServiceRecords } from './useServiceRecords';
 
 export interface ServiceRecordForm {
-  isEditing: boolean;
+  /** Undefined for a new record. */
+  editedRecord: ServiceRecord | undefined;
   serviceAction: ServiceAction;
   day: Date;
   note: string;
   hasChanges: boolean;
   bannerOutcome: BannerOutcome | null;
-  /** Whether the edited record is all that keeps "Do not ride" off Home. */
-  isBannerRestoredByDeletion: boolean;
   setServiceAction: (serviceAction: ServiceAction) => void;
   setDay: (day: Date) => void;
   setNote: (note: string) => void;
@@ -63,7 +62,7 @@ export function useServiceRecordForm({
   }
 
   return {
-    isEditing: editedRecord !== undefined,
+    editedRecord,
     serviceAction,
     day,
     note,
@@ -72,9 +71,6 @@ export function useServiceRecordForm({
       !isSameDay(day, initialValues.day) ||
       note !== initialValues.note,
     bannerOutcome: getBannerOutcome(createDraft(), scans, otherRecords),
-    isBannerRestoredByDeletion:
-      editedRecord !== undefined &&
-      getBannerOutcome(editedRecord, scans, otherRecords)?.isCleared === true,
     setServiceAction,
     setDay,
     setNote,

@@ -19,6 +19,8 @@ export interface PartCondition {
   unsafeScan: DoneScanSummary | undefined;
   /** The part's latest replacement. */
   replacement: ServiceRecord | undefined;
+  /** Whether a repair that is newer than `scan` may have changed the part's condition. */
+  isRepairedSinceScan: boolean;
 }
 
 /** From the most to the least in need of attention. */
@@ -51,10 +53,9 @@ function getPartCondition(
   scans: readonly DoneScanSummary[],
   serviceRecords: readonly ServiceRecord[],
 ): PartCondition {
+  const partRecords = serviceRecords.filter((record) => getPartId(record) === partId);
   const replacement = findNewest(
-    serviceRecords.filter(
-      (record) => record.serviceAction === 'replaced' && getPartId(record) === partId,
-    ),
+    partRecords.filter(({ serviceAction }) => serviceAction === 'replaced'),
     (record) => record.performedAt,
   );
   const currentScans = scans.filter(
@@ -69,7 +70,10 @@ function getPartCondition(
 
   const statusWithoutScan = replacement ? 'new' : 'unchecked';
   const status = unsafeScan ? 'danger' : (scan?.wearLevel ?? statusWithoutScan);
-  return { partId, status, scan, unsafeScan, replacement };
+  const isRepairedSinceScan = partRecords.some(
+    ({ performedAt }) => scan && performedAt > scan.createdAt,
+  );
+  return { partId, status, scan, unsafeScan, replacement, isRepairedSinceScan };
 }
 
 /**

@@ -10,8 +10,7 @@ import { type ApiState, mockApi } from '@test/mockApi';
 import { setPhoneOnline } from '@test/phone';
 import { openTab, pressButton, renderSignedInApp } from '@test/renderApp';
 import { buildResult } from '@test/resultFactories';
-import { act, fireEvent, screen, userEvent } from '@testing-library/react-native';
-import Swipeable from 'react-native-gesture-handler/ReanimatedSwipeable';
+import { act, screen, userEvent } from '@testing-library/react-native';
 import { addQueuedScan } from '@/stores/scanQueueStore';
 
 const weekender = buildBike({ id: 'weekender-id', nickname: 'Weekender' });
@@ -63,7 +62,7 @@ describe('timeline', () => {
 
     await renderHistory({ scans: [scan] });
 
-    expect(await findButton(/^Chain · Failed/)).toHaveTextContent(/Couldn’t make it out/);
+    expect(await findButton(/^Chain · Failed/)).toHaveTextContent(/Not recognised/);
   });
 
   it('lists a scan that waits for a connection', async () => {
@@ -160,11 +159,10 @@ describe('service records', () => {
   it('brings the unsafe banner back when the repair is deleted', async () => {
     const record = buildServiceRecord({ component: 'brake_pads', wheelPosition: 'front' });
     await renderHistory({ scans: [buildUnsafeScan()], serviceRecords: [record] });
-    await screen.findByText('Front brake pads replaced');
 
-    fireEvent(screen.UNSAFE_getByType(Swipeable), 'swipeableWillOpen');
-    await pressButton(/Delete$/);
+    await pressButton(/Front brake pads replaced/);
     await pressButton('Delete repair');
+    await pressButton('Delete');
     await openTab('Home');
 
     expect(await screen.findByText('Do not ride until fixed')).toBeOnTheScreen();

@@ -40,7 +40,7 @@ function getRowStatus(scan: ScanSummary | QueuedScan, isOnline: boolean): RowSta
 
   if (scan.errorCode !== null) {
     return {
-      detail: scan.errorCode === 'unrecognised' ? 'Couldn’t make it out' : 'Not analysed',
+      detail: scan.errorCode === 'unrecognised' ? 'Not recognised' : 'Not analysed',
       spokenStatus: 'Failed',
       trailing: <Badge label="Failed" icon="alert-circle-outline" />,
     };

@@ -1,6 +1,7 @@
 import { type ReactElement, useState } from 'react';
 import Toast from 'react-native-toast-message';
-import { ConfirmationModal, IconBox, ListRow, SwipeableRow } from '@/components/shared';
+import { DeleteServiceRecordModal } from '@/components/ServiceRecords/DeleteServiceRecordModal';
+import { IconBox, ListRow, SwipeableRow } from '@/components/shared';
 import { useBike } from '@/hooks/useBikes';
 import { useRootNavigation } from '@/hooks/useRootNavigation';
 import { useServiceRecordActions } from '@/hooks/useServiceRecords';
@@ -52,13 +53,9 @@ export function ServiceRecordRow({ record, isBikeNamed }: ServiceRecordRowProps)
           onPress={editRecord}
         />
       </SwipeableRow>
-      <ConfirmationModal
+      <DeleteServiceRecordModal
+        record={record}
         isVisible={isConfirmingDeletion}
-        isDestructive
-        icon="trash-can-outline"
-        title="Delete this repair?"
-        message="It is removed from your history, and any warning that it cleared comes back."
-        confirmLabel="Delete repair"
         onConfirm={deleteRecord}
         onCancel={() => setIsConfirmingDeletion(false)}
       />

@@ -5,7 +5,7 @@ import { AppText, Badge, BikeDiagram, type BikePartColors, Card } from '@/compon
 import { colors, radius, spacing, type Tone, toneColors } from '@/theme';
 import type { Bike } from '@/types/api';
 import type { PartId } from '@/types/part';
-import { PART_STATUSES, type PartCondition } from '@/utils/partConditions';
+import type { PartCondition } from '@/utils/partConditions';
 import { getPartLabel } from '@/utils/parts';
 import { PART_STATUS_STYLES } from './partStatusStyles';
 
@@ -27,11 +27,13 @@ function getPartColors(conditions: PartCondition[]): BikePartColors {
   );
 }
 
+/** A new part counts as good, which keeps the badges on one line. */
 function countStatuses(conditions: PartCondition[]): { label: string; tone: Tone }[] {
-  return PART_STATUSES.flatMap((status) => {
-    const partCount = conditions.filter((condition) => condition.status === status).length;
+  const statuses = conditions.map(({ status }) => (status === 'new' ? 'good' : status));
+  return [...new Set(statuses)].map((status) => {
+    const partCount = statuses.filter((candidate) => candidate === status).length;
     const { label, tone } = PART_STATUS_STYLES[status];
-    return partCount > 0 ? { label: `${partCount} ${label}`, tone } : [];
+    return { label: `${partCount} ${label}`, tone };
   });
 }
 

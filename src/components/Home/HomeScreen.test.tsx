@@ -81,6 +81,15 @@ describe('parts', () => {
     expect(await findButton(/^Chain/)).toHaveTextContent(/Check again/);
   });
 
+  it('marks a result "Check again" after a service', async () => {
+    const record = buildServiceRecord({ serviceAction: 'serviced' });
+    mockApi({ scans: [buildResult(55, 3)], serviceRecords: [record] });
+
+    await renderSignedInApp();
+
+    expect(await findButton(/^Chain/)).toHaveTextContent(/Check again/);
+  });
+
   it('shows a replaced part as new', async () => {
     mockApi({ scans: [buildResult(80, 3)], serviceRecords: [buildServiceRecord()] });
 

@@ -31,8 +31,7 @@ interface RowContent {
   trailing: ReactElement;
 }
 
-function getResultContent(scan: DoneScanSummary): RowContent {
-  const isStale = isScanStale(scan);
+function getResultContent(scan: DoneScanSummary, isStale: boolean): RowContent {
   return {
     subtitle: joinDetails(`Wear ${scan.wearScore}`, formatAge(scan.createdAt)),
     spokenStatus: joinDetails(PART_STATUS_STYLES[scan.wearLevel].label, isStale && 'Check again'),
@@ -49,7 +48,8 @@ function getResultContent(scan: DoneScanSummary): RowContent {
   };
 }
 
-function getRowContent({ partId, scan, unsafeScan, replacement }: PartCondition): RowContent {
+function getRowContent(condition: PartCondition): RowContent {
+  const { partId, scan, unsafeScan, replacement, isRepairedSinceScan } = condition;
   if (unsafeScan && scan?.wearLevel !== 'danger') {
     return {
       subtitle: `Unsafe ${formatAge(unsafeScan.createdAt).toLowerCase()}`,
@@ -57,7 +57,8 @@ function getRowContent({ partId, scan, unsafeScan, replacement }: PartCondition)
       trailing: <Badge label="Not fixed" tone="danger" icon="alert-outline" />,
     };
   }
-  if (scan) return getResultContent(scan);
+  if (scan)
+    return getResultContent(scan, !unsafeScan && (isRepairedSinceScan || isScanStale(scan)));
   if (replacement) {
     const label = isWearPart(partId) ? 'New' : 'Fixed';
     return {

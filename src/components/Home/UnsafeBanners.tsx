@@ -40,7 +40,7 @@ export function UnsafeBanners({ bike, conditions, history }: UnsafeBannersProps)
         <Callout
           key={id}
           tone="danger"
-          message={`Your other bike, ${nickname}, isn’t safe to ride.`}
+          message={`Another bike, ${nickname}, isn’t safe to ride.`}
           onPress={() => updatePreferences({ activeBikeId: id })}
         />
       ))}

@@ -3,7 +3,6 @@ import Toast from 'react-native-toast-message';
 import {
   AppBar,
   Button,
-  ConfirmationModal,
   DeletedBikeScreen,
   DiscardChangesModal,
   FormContent,
@@ -16,6 +15,7 @@ import { useServiceRecordForm } from '@/hooks/useServiceRecordForm';
 import type { RootScreenProps } from '@/types/navigation';
 import { getPartLabel } from '@/utils/parts';
 import { joinDetails } from '@/utils/text';
+import { DeleteServiceRecordModal } from './DeleteServiceRecordModal';
 import { ServiceRecordFields } from './ServiceRecordFields';
 
 /** Edits the record of `recordId`, or adds one when there is none. */
@@ -30,7 +30,7 @@ export function ServiceRecordFormScreen({
   const discardGuard = useDiscardGuard(form.hasChanges && bike !== undefined);
   const [isConfirmingDeletion, setIsConfirmingDeletion] = useState(false);
   const isSubmitted = useRef(false);
-  const title = form.isEditing ? 'Edit repair' : 'Record a repair';
+  const title = form.editedRecord ? 'Edit repair' : 'Record a repair';
 
   function submitAndClose(applyChange: () => void, successMessage: string): void {
     // The screen stays pressable while it closes.
@@ -68,7 +68,7 @@ export function ServiceRecordFormScreen({
     >
       <FormContent>
         <ServiceRecordFields form={form} />
-        {form.isEditing && (
+        {form.editedRecord && (
           <Button
             label="Delete repair"
             icon="trash-can-outline"
@@ -78,20 +78,14 @@ export function ServiceRecordFormScreen({
         )}
       </FormContent>
       <DiscardChangesModal guard={discardGuard} />
-      <ConfirmationModal
-        isVisible={isConfirmingDeletion}
-        isDestructive
-        icon="trash-can-outline"
-        title="Delete this repair?"
-        message={
-          form.isBannerRestoredByDeletion
-            ? 'The repair and its note leave your history, and “Do not ride until fixed” comes back.'
-            : 'The repair and its note leave your history. Your scans stay.'
-        }
-        confirmLabel="Delete"
-        onConfirm={() => submitAndClose(form.deleteRecord, 'Repair deleted')}
-        onCancel={() => setIsConfirmingDeletion(false)}
-      />
+      {form.editedRecord && (
+        <DeleteServiceRecordModal
+          record={form.editedRecord}
+          isVisible={isConfirmingDeletion}
+          onConfirm={() => submitAndClose(form.deleteRecord, 'Repair deleted')}
+          onCancel={() => setIsConfirmingDeletion(false)}
+        />
+      )}
     </Screen>
   );
 }
