@@ -1,6 +1,5 @@
 import type { Page } from '@playwright/test';
 import { expect, test } from './support/fixtures';
-import { swipeRowLeft } from './support/forms';
 import { BikeHistory } from './support/historyData';
 
 function getChart(page: Page) {
@@ -45,7 +44,7 @@ test('deleting a repair with a swipe brings the unsafe banner back', async ({
   await phone.launch(account);
   await phone.openTab('History');
 
-  await swipeRowLeft(page, /Front tire replaced/);
+  await phone.swipeRowLeft(/Front tire replaced/);
   await phone.tapButton('Delete');
   await page.getByRole('dialog').getByRole('button', { name: 'Delete' }).click();
   await phone.openTab('Home');

@@ -1,7 +1,6 @@
 import type { Page } from '@playwright/test';
 import { captureScreen } from '../support/captureScreen';
 import { expect, test } from '../support/fixtures';
-import { swipeRowLeft } from '../support/forms';
 import { BikeHistory } from '../support/historyData';
 
 const MINUTE_IN_DAYS = 1 / 1440;
@@ -54,7 +53,7 @@ test('History with results and repairs', async ({ api, page, phone }) => {
   await captureTrend(page, 'Cassette', 'minute-apart');
   await captureTrend(page, 'Front tire', 'no-points');
 
-  await swipeRowLeft(page, /Front tire replaced/);
+  await phone.swipeRowLeft(/Front tire replaced/);
   await expect(page.getByRole('button', { name: 'Delete' })).toBeVisible();
   await captureScreen(page, 'history-repair-actions');
   await phone.tapButton('Delete');

@@ -66,6 +66,23 @@ export class TestPhone {
     await this.page.getByRole('button', { name, exact: true }).click();
   }
 
+  /** Uses touch events, because a mouse drag ends in a click on the row. */
+  async swipeRowLeft(name: RegExp) {
+    const row = this.page.getByRole('button', { name });
+    await row.scrollIntoViewIfNeeded();
+    const box = await row.boundingBox();
+    if (!box) throw new Error(`Row ${name} is not visible`);
+
+    const devTools = await this.page.context().newCDPSession(this.page);
+    for (const [index, offsetX] of [240, 220, 180, 140, 100, 60, 20].entries()) {
+      await devTools.send('Input.dispatchTouchEvent', {
+        type: index === 0 ? 'touchStart' : 'touchMove',
+        touchPoints: [{ x: box.x + offsetX, y: box.y + box.height / 2 }],
+      });
+    }
+    await devTools.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [] });
+  }
+
   async openTab(name: 'Home' | 'History' | 'Settings') {
     await this.page.getByRole('tab', { name }).click();
   }

@@ -24,7 +24,7 @@ export interface PartCondition {
 }
 
 /** From the most to the least in need of attention. */
-export const PART_STATUSES: PartStatus[] = ['danger', 'watch', 'good', 'new', 'unchecked'];
+const PART_STATUSES: PartStatus[] = ['danger', 'watch', 'good', 'new', 'unchecked'];
 
 export const PART_STATUS_LABELS: Record<PartStatus, string> = {
   ...WEAR_LEVEL_LABELS,
