@@ -66,7 +66,7 @@ export function ScanRow({ scan, isBikeNamed, onPress }: ScanRowProps): ReactElem
     <ListRow
       title={title}
       subtitle={subtitle}
-      maxSubtitleLines={2}
+      maxSubtitleLines={isBikeNamed ? 3 : 2}
       aria-label={joinDetails(title, spokenStatus, subtitle)}
       leading={<ScanThumbnail scan={scan} bike={bike} />}
       trailing={trailing}

@@ -47,7 +47,7 @@ export function ServiceRecordRow({ record, isBikeNamed }: ServiceRecordRowProps)
             isBikeNamed && bike?.nickname,
             record.note,
           )}
-          maxSubtitleLines={2}
+          maxSubtitleLines={isBikeNamed ? 3 : 2}
           leading={<IconBox icon="wrench-outline" tone="good" size={THUMBNAIL_SIZE} />}
           hasChevron
           onPress={editRecord}

@@ -36,25 +36,25 @@ export function TrendCard({ trend, isBikeNamed, hasGlow }: TrendCardProps): Reac
   return (
     <Card testID="trend-card" hasGlow={hasGlow} style={styles.card}>
       <View style={styles.content}>
-        <View style={styles.header}>
-          <View style={styles.heading}>
-            <AppText variant="caption" role="heading">
+        <View>
+          <View style={styles.header}>
+            <AppText variant="caption" role="heading" style={styles.heading}>
               {joinDetails(getTrendTitle(trend), isBikeNamed && trend.bike.nickname)}
             </AppText>
-            <View style={styles.score}>
-              <AppText variant="display" isTabular>
-                {displayedScan?.wearScore ?? 'New'}
-              </AppText>
-              <AppText variant="caption">
-                {displayedScan ? describeWearChange(trend, displayedScan) : 'No result yet'}
-              </AppText>
-            </View>
+            {displayedScan ? (
+              <WearBadge level={displayedScan.wearLevel} />
+            ) : (
+              <Badge label="Replaced" tone="good" icon="autorenew" />
+            )}
           </View>
-          {displayedScan ? (
-            <WearBadge level={displayedScan.wearLevel} />
-          ) : (
-            <Badge label="Replaced" tone="good" icon="autorenew" />
-          )}
+          <View style={styles.score}>
+            <AppText variant="display" isTabular>
+              {displayedScan?.wearScore ?? 'New'}
+            </AppText>
+            <AppText variant="caption">
+              {displayedScan ? describeWearChange(trend, displayedScan) : 'No result yet'}
+            </AppText>
+          </View>
         </View>
         <TrendChart
           trend={trend}
@@ -84,7 +84,7 @@ export function TrendCard({ trend, isBikeNamed, hasGlow }: TrendCardProps): Reac
 const styles = StyleSheet.create({
   card: { gap: 0, padding: 0 },
   content: { gap: spacing.sm, padding: spacing.lg, paddingBottom: spacing.md },
-  header: { flexDirection: 'row', alignItems: 'flex-start', gap: spacing.sm },
+  header: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
   heading: { flex: 1 },
   score: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'baseline', columnGap: spacing.sm },
 });
