@@ -1,6 +1,6 @@
 import { buildResult } from '@test/resultFactories';
 import { millisecondsInDay, millisecondsInMinute } from 'date-fns/constants';
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { createChartScale, findNearestScan, getTimeRange, getTimeTicks } from './chartGeometry';
 
 const AREA = { left: 20, right: 220, top: 10, bottom: 110 };

@@ -1,7 +1,7 @@
 import { buildServiceRecord } from '@test/factories';
 import { buildResult, buildTrend } from '@test/resultFactories';
 import { millisecondsInDay } from 'date-fns/constants';
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import type { Scan, ServiceRecord } from '@/types/api';
 import { forecastWear } from './forecast';
 
