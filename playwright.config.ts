@@ -33,6 +33,7 @@ export default defineConfig({
   },
   projects: [
     { name: 'e2e', testMatch: '*.e2e.ts' },
+    { name: 'benchmark', testMatch: '*.benchmark.ts', timeout: 600_000, workers: 1 },
     createScreenshotProject(390, 844, { top: 47, bottom: 34 }),
     createScreenshotProject(320, 568, { top: 20, bottom: 0 }),
   ],
