@@ -14,13 +14,6 @@ jest.mock(
 jest.mock('react-native-worklets', () =>
   jest.requireActual('react-native-worklets/lib/module/mock'),
 );
-// Swipes are native gestures, and the build that Jest resolves lacks their worklets.
-jest.mock(
-  'react-native-gesture-handler/ReanimatedSwipeable',
-  () =>
-    ({ children }: { children: unknown }) =>
-      children,
-);
 // On Android the picker requires its native modules at import.
 jest.mock('@react-native-community/datetimepicker', () => 'DateTimePicker');
 jest.mock('expo-audio', () => jest.requireActual('./expoAudioMock'));

@@ -1,6 +1,7 @@
 import type { Route } from '@playwright/test';
 import { captureScreen } from '../support/captureScreen';
 import { expect, test } from '../support/fixtures';
+import { pickLibraryPhoto } from '../support/photoScan';
 import type { TestApi } from '../support/testApi';
 import type { TestPhone } from '../support/testPhone';
 
@@ -81,9 +82,7 @@ test('opened by Sound scan and by the quota', async ({ api, page, phone }) => {
 
   await phone.tapButton('Photo scan');
   await page.getByRole('radio', { name: 'Chain' }).click();
-  const fileChooser = page.waitForEvent('filechooser');
-  await phone.tapButton('Library');
-  await (await fileChooser).setFiles(await api.fetchSamplePhoto('chain'));
+  await pickLibraryPhoto(page, phone, await api.fetchSamplePhoto('chain'));
   await phone.tapButton('Analyse');
   await expect(phone.findText('Annual')).toBeVisible();
   await captureScreen(page, 'paywall-quota');
