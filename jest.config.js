@@ -11,9 +11,6 @@ function createProject(platform) {
       '^@test/(.*)$': '<rootDir>/test/$1',
       // nock intercepts the http module, which only the Node build of axios uses.
       '^axios$': require.resolve('axios'),
-      // Metro takes the source; the CommonJS build's gesture callbacks do not become worklets.
-      '^react-native-gesture-handler/ReanimatedSwipeable$':
-        'react-native-gesture-handler/src/components/ReanimatedSwipeable',
     },
     transformIgnorePatterns: [
       'node_modules/(?!(@react-native|react-native|@react-navigation|expo|@expo|standard-navigation))',

@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { expect, test } from './support/fixtures';
-import { fillFields, findField, swipeRowLeft } from './support/forms';
+import { fillFields, findField } from './support/forms';
 
 test('deleting a bike removes it and its scans from History', async ({ api, page, phone }) => {
   const account = await api.createAccount();
@@ -33,7 +33,7 @@ test('swiping a bike reveals Delete', async ({ api, page, phone }) => {
   await phone.launch(account);
   await phone.openTab('Settings');
 
-  await swipeRowLeft(page, /^Commuter/);
+  await phone.swipeRowLeft(/^Commuter/);
   await phone.tapButton('Delete');
   await phone.tapButton('Delete bike');
 

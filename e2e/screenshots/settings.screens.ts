@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { captureScreen } from '../support/captureScreen';
 import { expect, test } from '../support/fixtures';
-import { fillFields, swipeRowLeft } from '../support/forms';
+import { fillFields } from '../support/forms';
 
 const LONG_NICKNAME = 'Grandmother’s long-tail cargo bike no. 2';
 
@@ -14,7 +14,7 @@ test('a free account and its bikes', async ({ api, page, phone }) => {
   await expect(phone.findText(/2 of 3 scans left/)).toBeVisible();
   await captureScreen(page, 'settings-free');
 
-  await swipeRowLeft(page, /^Commuter/);
+  await phone.swipeRowLeft(/^Commuter/);
   await captureScreen(page, 'bikes-swiped');
   await phone.tapButton('Delete');
   await captureScreen(page, 'bikes-delete');

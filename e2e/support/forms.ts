@@ -10,13 +10,3 @@ export async function fillFields(page: Page, valuesByLabel: Record<string, strin
     await findField(page, label).fill(value);
   }
 }
-
-export async function swipeRowLeft(page: Page, name: RegExp) {
-  const row = page.getByRole('button', { name });
-  await row.hover({ position: { x: 240, y: 20 } });
-  const box = await row.boundingBox();
-  if (!box) throw new Error(`Row ${name} is not visible`);
-  await page.mouse.down();
-  await page.mouse.move(box.x + 40, box.y + 20, { steps: 10 });
-  await page.mouse.up();
-}
