@@ -49,5 +49,9 @@ export function getBannerOutcome(
   const remainingScan = remainingScans.find(({ id }) => id === draft.scanId) ?? remainingScans[0];
   return remainingScan
     ? { isCleared: false, explanation: explainUnresolvedScan(remainingScan, draft) }
-    : { isCleared: true, explanation: 'Test the bike at walking pace before you ride in traffic.' };
+    : {
+        isCleared: true,
+        explanation:
+          'The warning leaves Home. Test the bike at walking pace before you ride in traffic.',
+      };
 }

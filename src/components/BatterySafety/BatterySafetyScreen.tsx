@@ -62,7 +62,7 @@ export function BatterySafetyScreen({
           <NumberedList items={DAMAGED_BATTERY_STEPS} tone="watch" />
         </Card>
 
-        <SectionLabel>Never</SectionLabel>
+        <SectionLabel>With any battery</SectionLabel>
         <Card isFlush>
           {PROHIBITIONS.map(({ icon, title }, index) => (
             <Fragment key={title}>

@@ -25,7 +25,7 @@ export const DAMAGED_BATTERY_STEPS = [
 ];
 
 export const PROHIBITIONS: { icon: IconName; title: string }[] = [
-  { icon: 'screwdriver', title: 'Open, press or repair a battery' },
-  { icon: 'trash-can-outline', title: 'Put one in a bin or the post' },
-  { icon: 'exit-run', title: 'Leave one on your escape route' },
+  { icon: 'screwdriver', title: 'Never open, press or repair it' },
+  { icon: 'trash-can-outline', title: 'Never put it in a bin or the post' },
+  { icon: 'exit-run', title: 'Never leave it on an escape route' },
 ];

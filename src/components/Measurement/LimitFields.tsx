@@ -66,7 +66,7 @@ export function LimitFields({ form }: { form: MeasurementForm }): ReactElement {
         </View>
         <FieldMessage
           error={errors.preset}
-          hint="A figure on the part or in its manual comes first."
+          hint="If the part or its manual gives a figure, use that."
         />
       </View>
       {isCustom && values.part === 'brake_pads' && (

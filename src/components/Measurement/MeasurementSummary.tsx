@@ -17,34 +17,41 @@ export function MeasurementSummary({ scan }: { scan: DoneScan }): ReactElement |
 
   return (
     <View style={styles.summary}>
-      <View style={styles.row}>
-        <View accessible style={styles.reading}>
-          <AppText variant="caption">You measured</AppText>
-          <AppText variant="display" color={colors[scan.wearLevel]}>
-            {description.measured}
-          </AppText>
-        </View>
+      <View accessible style={styles.reading}>
+        <AppText variant="caption">You measured</AppText>
+        <AppText variant="display" color={colors[scan.wearLevel]}>
+          {description.measured}
+        </AppText>
+        <AppText variant="caption">{description.margin}</AppText>
+      </View>
+      <View style={styles.references}>
         {references.map(({ label, value }) => (
-          <View key={label} accessible style={styles.reference}>
+          <View key={label} accessible>
             <AppText variant="caption">{label}</AppText>
             <AppText variant="bodyMedium">{value}</AppText>
           </View>
         ))}
       </View>
-      <AppText variant="caption">{description.margin}</AppText>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   summary: {
-    gap: spacing.xs,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    gap: spacing.md,
     padding: spacing.lg,
     borderBottomWidth: 1,
     borderBottomColor: colors.divider,
     backgroundColor: colors.inset,
   },
-  row: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.md, rowGap: spacing.xs },
-  reading: { flexGrow: 1 },
-  reference: { alignItems: 'flex-end', justifyContent: 'space-between', paddingBottom: 2 },
+  reading: { flexGrow: 1, gap: 2 },
+  references: {
+    gap: spacing.xs,
+    paddingLeft: spacing.lg,
+    borderLeftWidth: 1,
+    borderLeftColor: colors.divider,
+  },
 });

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Callout, Card, NumberedList, SectionLabel, SegmentedControl } from '@/components/shared';
 import type { MeasurementForm } from '@/hooks/useMeasurementForm';
+import { useRootNavigation } from '@/hooks/useRootNavigation';
 import { spacing } from '@/theme';
 import { getReadingHint, getReadingUnit } from '@/utils/measurementForm';
 import { DecimalField } from './DecimalField';
@@ -19,6 +20,7 @@ interface ReadingFieldsProps {
 }
 
 export function ReadingFields({ form, mayHaveMotor }: ReadingFieldsProps): ReactElement {
+  const navigation = useRootNavigation();
   const { values, errors, updateValues } = form;
   const { readingLabel, steps } = getMethodInstructions(values.method);
 
@@ -26,7 +28,11 @@ export function ReadingFields({ form, mayHaveMotor }: ReadingFieldsProps): React
     <View style={styles.group}>
       <SectionLabel>Step 2 · Measure</SectionLabel>
       {mayHaveMotor && (
-        <Callout tone="watch" message="Switch off the bike and remove the battery first." />
+        <Callout
+          tone="watch"
+          message="Switch off the bike and remove the battery first. If it’s hot or swollen, keep away."
+          onPress={() => navigation.navigate('BatterySafety')}
+        />
       )}
       {values.part === 'chain' && (
         <SegmentedControl

@@ -44,7 +44,7 @@ const METHOD_INSTRUCTIONS: Record<MeasurementMethod, MethodInstructions> = {
   rotor_thickness: {
     readingLabel: 'Rotor thickness',
     steps: [
-      'Let the rotor cool, and keep the wheel still.',
+      'Let the rotor cool. Keep the wheel still.',
       'Close a micrometer or calipers on the middle of the worn track. The outer edge wears less and reads too thick.',
       'Try three spots and enter the thinnest.',
     ],

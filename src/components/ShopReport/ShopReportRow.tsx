@@ -7,15 +7,15 @@ import { useShopReport, type ShopReportExport } from '@/hooks/useShopReport';
 import { useUser } from '@/hooks/useUser';
 import type { Bike } from '@/types/api';
 
-const DESCRIPTION = 'A PDF of this bike’s condition for your mechanic.';
+const DESCRIPTION = 'A PDF for your mechanic.';
 
 function describeExport(
   { isEmpty, isPending, isError }: ShopReportExport,
   isOnline: boolean,
 ): string {
   if (isPending) return 'Preparing your report…';
-  if (isError) return 'The report couldn’t be made. Tap to try again.';
-  if (!isOnline && !isEmpty) return 'You’re offline, so the PDF will have no photos.';
+  if (isError) return 'The PDF failed. Tap to try again.';
+  if (!isOnline && !isEmpty) return 'Offline: photos will be left out.';
   return DESCRIPTION;
 }
 

@@ -29,7 +29,7 @@ export function PadDrawing({ method }: PadDrawingProps): ReactElement {
         width={184}
         height={PLATE_BOTTOM - PLATE_TOP}
         rx={4}
-        fill={isPlateIncluded ? colors.accent : artworkColors.rim}
+        fill={isPlateIncluded ? colors.accentSurface : artworkColors.rim}
         stroke={isPlateIncluded ? colors.accent : artworkColors.fitting}
         strokeWidth={2}
       />

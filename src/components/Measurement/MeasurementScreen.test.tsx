@@ -1,0 +1,94 @@
+import { buildBike } from '@test/factories';
+import { mockApi } from '@test/mockApi';
+import { setPhoneOnline } from '@test/phone';
+import { pressButton, renderSignedInApp } from '@test/renderApp';
+import { fireEvent, screen, userEvent, waitFor } from '@testing-library/react-native';
+import { getQueuedScans } from '@/stores/scanQueueStore';
+
+/** Goes offline, so that a submitted measurement stays in the queue. */
+async function openMeasurement(bike = buildBike()) {
+  mockApi({ bikes: [bike] });
+  await renderSignedInApp();
+  await pressButton(/Measure a part/);
+  await screen.findByRole('button', { name: 'Check wear' });
+  setPhoneOnline(false);
+}
+
+async function selectOption(name: string | RegExp) {
+  await userEvent.press(await screen.findByRole('radio', { name }));
+}
+
+async function enterText(label: string, text: string) {
+  fireEvent.changeText(await screen.findByLabelText(label), text);
+}
+
+it('asks for a limit instead of assuming one', async () => {
+  await openMeasurement();
+  await enterText('Stretch on the checker', '0.5');
+
+  await pressButton('Check wear');
+
+  expect(await screen.findByText('Choose the limit that fits your bike.')).toBeOnTheScreen();
+  expect(getQueuedScans()).toEqual([]);
+});
+
+it('refuses an 18 mm rotor with the reason', async () => {
+  await openMeasurement();
+  await selectOption('Rotor');
+  await enterText('Rotor thickness', '18');
+
+  await pressButton('Check wear');
+
+  expect(
+    await screen.findByText('18 mm can’t be right. It must be between 0.5 and 3.5 mm.'),
+  ).toBeOnTheScreen();
+});
+
+it('queues a pad reading with the wheel, limit and method of its preset', async () => {
+  await openMeasurement();
+  await selectOption('Disc pads');
+  await selectOption('Rear');
+  await selectOption(/SRAM/);
+  await enterText('Pad thickness, with the plate', '3,2');
+
+  await pressButton('Check wear');
+
+  await waitFor(() =>
+    expect(getQueuedScans()).toMatchObject([
+      {
+        kind: 'measurement',
+        component: 'brake_pads',
+        wheelPosition: 'rear',
+        measuredValue: 3.2,
+        nominalValue: 4,
+        limitValue: 3,
+      },
+    ]),
+  );
+});
+
+it('offers no chain on a belt-driven bike', async () => {
+  await openMeasurement(buildBike({ driveType: 'belt' }));
+
+  expect(screen.getByRole('radio', { name: 'Disc pads' })).toBeOnTheScreen();
+  expect(screen.queryByRole('radio', { name: 'Chain' })).toBeNull();
+});
+
+it('keeps a reading while another part is shown', async () => {
+  await openMeasurement();
+  await enterText('Stretch on the checker', '0.5');
+
+  await selectOption('Rotor');
+  await selectOption('Chain');
+
+  expect(await screen.findByLabelText('Stretch on the checker')).toHaveDisplayValue('0.5');
+});
+
+it('asks before discarding a reading', async () => {
+  await openMeasurement();
+  await enterText('Stretch on the checker', '0.5');
+
+  await pressButton('Close');
+
+  expect(await screen.findByText('Discard this measurement?')).toBeOnTheScreen();
+});
