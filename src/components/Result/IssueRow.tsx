@@ -5,14 +5,20 @@ import { spacing } from '@/theme';
 import type { Issue } from '@/types/api';
 import { CONFIDENCE_LABELS } from '@/utils/labels';
 
-export function IssueRow({ issue }: { issue: Issue }): ReactElement {
+interface IssueRowProps {
+  issue: Issue;
+  /** False for a measurement, which has no confidence to show. */
+  isEstimate: boolean;
+}
+
+export function IssueRow({ issue, isEstimate }: IssueRowProps): ReactElement {
   return (
     <View accessible style={styles.row}>
       <View style={styles.titleRow}>
         <AppText variant="bodyMedium" style={styles.title}>
           {issue.title}
         </AppText>
-        <Badge label={CONFIDENCE_LABELS[issue.confidence]} tone="accent" />
+        {isEstimate && <Badge label={CONFIDENCE_LABELS[issue.confidence]} tone="accent" />}
       </View>
       <AppText variant="caption">{issue.explanation}</AppText>
     </View>

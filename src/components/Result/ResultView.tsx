@@ -61,7 +61,7 @@ export function ResultView({ header, scan }: ResultViewProps): ReactElement {
         <SummaryCard scan={scan} />
         <ResultSection title={ISSUE_SECTION_TITLES[scan.kind]}>
           {scan.issues.map((issue) => (
-            <IssueRow key={issue.id} issue={issue} />
+            <IssueRow key={issue.id} issue={issue} isEstimate={scan.kind !== 'measurement'} />
           ))}
         </ResultSection>
         <ResultSection title="What to do">
