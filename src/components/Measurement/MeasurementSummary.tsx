@@ -47,7 +47,7 @@ const styles = StyleSheet.create({
     borderBottomColor: colors.divider,
     backgroundColor: colors.inset,
   },
-  reading: { flexGrow: 1, gap: 2 },
+  reading: { flexGrow: 1, flexBasis: 140, gap: 2 },
   references: {
     gap: spacing.xs,
     paddingLeft: spacing.lg,
