@@ -46,6 +46,8 @@ export function useCreateBike(): UseMutationResult<Bike, Error, BikeInput> {
       ]);
       updatePreferences({ activeBikeId: bike.id, isFirstRunComplete: true });
     },
+    // The server may have created the bike although its response did not arrive.
+    onError: () => void queryClient.invalidateQueries({ queryKey: queryKeys.bikes }),
   });
 }
 
