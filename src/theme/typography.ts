@@ -6,12 +6,14 @@ export const fontFamilies = {
   semiBold: 'Inter-SemiBold',
 } as const;
 
-/** The argument of expo-font's `useFonts`. The icon font is included so that icons never load late. */
+export const ICON_FONT_FAMILY = 'MaterialDesignIcons';
+
+/** The argument of expo-font's `useFonts`. */
 export const fontAssets = {
   [fontFamilies.regular]: require('../../assets/fonts/Inter-Regular.ttf'),
   [fontFamilies.medium]: require('../../assets/fonts/Inter-Medium.ttf'),
   [fontFamilies.semiBold]: require('../../assets/fonts/Inter-SemiBold.ttf'),
-  MaterialDesignIcons: require('@react-native-vector-icons/material-design-icons/fonts/MaterialDesignIcons.ttf'),
+  [ICON_FONT_FAMILY]: require('../../assets/fonts/MaterialDesignIcons.ttf'),
 };
 
 export const typography = {

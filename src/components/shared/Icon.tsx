@@ -1,12 +1,11 @@
-import {
-  MaterialDesignIcons,
-  type MaterialDesignIconsIconName,
-} from '@react-native-vector-icons/material-design-icons';
 import type { ReactElement } from 'react';
+import { StyleSheet, Text } from 'react-native';
 
-import { type Color, colors } from '@/theme';
+import { type Color, colors, ICON_FONT_FAMILY } from '@/theme';
+import iconCodePoints from '@/theme/iconCodePoints.json';
 
-export type IconName = MaterialDesignIconsIconName;
+/** The font holds only the icons in use. Add one with `npm run add-icons -- <name>`. */
+export type IconName = keyof typeof iconCodePoints;
 
 interface IconProps {
   name: IconName;
@@ -16,5 +15,13 @@ interface IconProps {
 
 /** Hidden from screen readers: the adjacent text or the enclosing control carries the meaning. */
 export function Icon({ name, size = 20, color = colors.text }: IconProps): ReactElement {
-  return <MaterialDesignIcons aria-hidden name={name} size={size} color={color} />;
+  return (
+    <Text aria-hidden allowFontScaling={false} style={[styles.icon, { fontSize: size, color }]}>
+      {String.fromCodePoint(iconCodePoints[name])}
+    </Text>
+  );
 }
+
+const styles = StyleSheet.create({
+  icon: { fontFamily: ICON_FONT_FAMILY, userSelect: 'none' },
+});
