@@ -4,6 +4,8 @@ import {
   type UseMutationResult,
   type UseQueryResult,
 } from '@tanstack/react-query';
+import { randomUUID } from 'expo-crypto';
+import { useState } from 'react';
 import { createBike, deleteBike, updateBike } from '@/api/bikes';
 import { removeUnsyncedChanges } from '@/stores/unsyncedChangesStore';
 import {
@@ -33,12 +35,14 @@ export function useActiveBike(): Bike | undefined {
   return bikes?.find(({ id }) => id === activeBikeId) ?? bikes?.[0];
 }
 
-/** The new bike becomes the active one. */
+/** Creates one bike, which becomes the active one. Every retry has the same id, so it adds none. */
 export function useCreateBike(): UseMutationResult<Bike, Error, BikeInput> {
   const { http, queryClient } = useActiveSession();
   const [, updatePreferences] = usePreferences();
+  const [bikeId] = useState(randomUUID);
+
   return useMutation({
-    mutationFn: (input) => createBike(http, input),
+    mutationFn: (input) => createBike(http, { ...input, id: bikeId }),
     onSuccess: async (bike) => {
       await updateCachedList<Bike>(queryClient, queryKeys.bikes, (bikes) => [
         ...bikes.filter(({ id }) => id !== bike.id),

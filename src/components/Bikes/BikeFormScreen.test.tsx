@@ -25,7 +25,9 @@ describe('the first bike', () => {
       brakeType: 'rim',
       driveType: 'belt',
     };
-    interceptApi().post('/bikes', expectedInput).reply(201, buildBike());
+    interceptApi()
+      .post('/bikes', { ...expectedInput, id: /.+/ })
+      .reply(201, buildBike());
 
     await fillFields({ Nickname: ' Commuter ', 'Make (optional)': 'Tern' });
     await pressOption('Hub');
@@ -35,6 +37,23 @@ describe('the first bike', () => {
     await pressButton('Add bike');
 
     expect(await screen.findByLabelText('History')).toBeOnTheScreen();
+  });
+
+  it('repeats the id when the rider retries after a failure', async () => {
+    const sentIds: string[] = [];
+    interceptApi()
+      .post('/bikes')
+      .twice()
+      .reply(504, (_uri, body: { id: string }) => {
+        sentIds.push(body.id);
+      });
+    await fillFields({ Nickname: 'Commuter' });
+    await pressButton('Add bike');
+    await screen.findByText(/Something went wrong/);
+
+    await pressButton('Add bike');
+
+    await waitFor(() => expect(sentIds).toEqual([expect.any(String), sentIds[0]]));
   });
 
   it('requires a nickname', async () => {

@@ -12,10 +12,10 @@ export const bikePaths: ZodOpenApiPathsObject = {
     }),
     post: describeOperation({
       operationId: 'createBike',
-      summary: 'Add a bike',
+      summary: 'Add a bike; the same id again updates that bike instead',
       body: bikeInputSchema,
       responses: { 201: describeJson('The new bike', bikeSchema) },
-      errorCodes: ['bike_limit_reached'],
+      errorCodes: ['bike_limit_reached', 'not_found'],
     }),
   },
   '/bikes/{id}': {

@@ -3,6 +3,7 @@ import { brakeTypeEnum, driveTypeEnum, motorPositionEnum } from '../../db/schema
 import {
   createOptionalTextSchema,
   createTextSchema,
+  idSchema,
   timestampSchema,
 } from '../../http/common.schemas.js';
 
@@ -25,6 +26,7 @@ export const bikeSchema = z
 
 export const bikeInputSchema = z
   .object({
+    id: idSchema.optional(),
     nickname: createTextSchema(40).min(1),
     make: createOptionalTextSchema(60),
     model: createOptionalTextSchema(60),
@@ -34,7 +36,10 @@ export const bikeInputSchema = z
   })
   .meta({ id: 'BikeInput' });
 
-export const bikeUpdateSchema = bikeInputSchema.partial().meta({ id: 'BikeUpdate' });
+export const bikeUpdateSchema = bikeInputSchema
+  .omit({ id: true })
+  .partial()
+  .meta({ id: 'BikeUpdate' });
 
 export type Bike = z.infer<typeof bikeSchema>;
 export type BikeInput = z.infer<typeof bikeInputSchema>;

@@ -1,5 +1,6 @@
+import { randomUUID } from 'node:crypto';
 import { and, eq, getTableColumns, type SQL } from 'drizzle-orm';
-import { getOnlyRow, type Queryable, runTransaction } from '../../db/client.js';
+import { type Queryable, runTransaction } from '../../db/client.js';
 import { bikes, scans } from '../../db/schema/index.js';
 import type { Dependencies } from '../../dependencies.js';
 import { ApiError, NotFoundError } from '../../http/errors.js';
@@ -30,13 +31,34 @@ export async function getBike(db: Queryable, userId: string, bikeId: string): Pr
   return bike;
 }
 
+async function applyBikeUpdate(
+  transaction: Queryable,
+  bike: Bike,
+  update: BikeUpdate,
+): Promise<Bike> {
+  const updatedBike = { ...bike, ...update };
+
+  await replaceMismatchedGuides(transaction, eq(scans.bikeId, bike.id), updatedBike);
+  if (Object.keys(update).length > 0) {
+    await transaction.update(bikes).set(update).where(eq(bikes.id, bike.id));
+  }
+  return updatedBike;
+}
+
+/** A repeated id updates that bike, because the user may edit the input before a retry. */
 export async function createBike(
   { db }: Dependencies,
   userId: string,
-  input: BikeInput,
+  { id = randomUUID(), ...input }: BikeInput,
 ): Promise<Bike> {
   return runTransaction(db, async (transaction) => {
     await lockUser(transaction, userId);
+    const [existingBike] = await transaction
+      .select(bikeColumns)
+      .from(bikes)
+      .where(matchOwnedBike(userId, id));
+    if (existingBike) return applyBikeUpdate(transaction, existingBike, input);
+
     const bikeCount = await transaction.$count(bikes, eq(bikes.userId, userId));
     if (bikeCount >= MAX_BIKES_PER_USER) {
       throw new ApiError(
@@ -44,12 +66,11 @@ export async function createBike(
         `A user may have ${MAX_BIKES_PER_USER} bikes at most`,
       );
     }
-    return getOnlyRow(
-      await transaction
-        .insert(bikes)
-        .values({ ...input, userId })
-        .returning(bikeColumns),
-    );
+    await transaction
+      .insert(bikes)
+      .values({ ...input, id, userId })
+      .onConflictDoNothing();
+    return getBike(transaction, userId, id);
   });
 }
 
@@ -61,13 +82,7 @@ export async function updateBike(
 ): Promise<Bike> {
   return runTransaction(db, async (transaction) => {
     await lockUser(transaction, userId);
-    const updatedBike = { ...(await getBike(transaction, userId, bikeId)), ...update };
-
-    await replaceMismatchedGuides(transaction, eq(scans.bikeId, bikeId), updatedBike);
-    if (Object.keys(update).length > 0) {
-      await transaction.update(bikes).set(update).where(eq(bikes.id, bikeId));
-    }
-    return updatedBike;
+    return applyBikeUpdate(transaction, await getBike(transaction, userId, bikeId), update);
   });
 }
 

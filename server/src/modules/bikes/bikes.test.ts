@@ -45,6 +45,22 @@ describe('POST /bikes', () => {
     expect(Object.keys(response.body.fieldErrors)).toEqual(['nickname']);
   });
 
+  it('updates the bike instead of adding one when id is repeated', async () => {
+    const user = await createTestUser();
+
+    await user.api.post('/bikes').send({ id: user.bikeId, nickname: 'Cargo' }).expect(201);
+
+    const response = await user.api.get('/bikes');
+    expect(response.body).toMatchObject([{ id: user.bikeId, nickname: 'Cargo' }]);
+  });
+
+  it("returns 404 for the id of another user's bike", async () => {
+    const user = await createTestUser();
+    const otherUser = await createTestUser();
+
+    await user.api.post('/bikes').send({ id: otherUser.bikeId, nickname: 'Cargo' }).expect(404);
+  });
+
   it('stops at 50 bikes when requests are simultaneous', async () => {
     const user = await createTestUser();
 
