@@ -3,12 +3,8 @@ import { startApiServer, startPreviewServer } from './servers';
 import { TestApi } from './testApi';
 import { TestPhone } from './testPhone';
 
-const EXPECTED_MESSAGE_PREFIXES = [
-  // Chromium logs every 4xx, 5xx and aborted request, which tests cause on purpose.
-  'Failed to load resource',
-  // Paper's Menu always requests the native animation driver, which only the browser lacks.
-  'Animated: `useNativeDriver` is not supported',
-];
+// Chromium logs every 4xx, 5xx and aborted request, which tests cause on purpose.
+const FAILED_REQUEST_PREFIX = 'Failed to load resource';
 
 /** Each worker has its own server and database. Any console warning fails the test. */
 export const test = baseTest.extend<
@@ -43,9 +39,7 @@ export const test = baseTest.extend<
     page.on('pageerror', (error) => problems.push(error.message));
     page.on('console', (message) => {
       const isProblem = ['warning', 'error'].includes(message.type());
-      const isExpected = EXPECTED_MESSAGE_PREFIXES.some((prefix) =>
-        message.text().startsWith(prefix),
-      );
+      const isExpected = message.text().startsWith(FAILED_REQUEST_PREFIX);
       if (isProblem && !isExpected) problems.push(message.text());
     });
 

@@ -89,7 +89,7 @@ const styles = StyleSheet.create({
   bar: {
     flexDirection: 'row',
     alignItems: 'center',
-    minHeight: 56,
+    minHeight: sizes.appBar,
     paddingHorizontal: spacing.gutter,
     paddingVertical: spacing.xs,
   },

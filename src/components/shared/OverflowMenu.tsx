@@ -1,9 +1,9 @@
+import { usePreventRemove } from '@react-navigation/native';
 import { type ReactElement, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { Menu, TouchableRipple } from 'react-native-paper';
-
-import { colors, radius, sizes, spacing } from '@/theme';
-
+import { Pressable, StyleSheet, View } from 'react-native';
+import { Portal, TouchableRipple } from 'react-native-paper';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { colors, FLOATING_SHADOW, radius, sizes, spacing } from '@/theme';
 import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
 import { IconButton } from './IconButton';
@@ -15,66 +15,72 @@ export interface OverflowMenuItem {
   isDestructive?: boolean;
 }
 
-interface OverflowMenuProps {
-  items: readonly OverflowMenuItem[];
-  /** Spoken name of the button that opens the menu. */
-  label?: string;
-}
-
-export function OverflowMenu({ items, label = 'More options' }: OverflowMenuProps): ReactElement {
-  const [isOpen, setIsOpen] = useState(false);
-  const button = (
-    <IconButton
-      icon="dots-horizontal"
-      label={label}
-      color={colors.textSecondary}
-      onPress={() => setIsOpen(true)}
-    />
-  );
-
-  // Paper's Menu can fail to reopen (callstack/react-native-paper#4807), so each opening mounts it.
-  if (!isOpen) return <View style={styles.anchor}>{button}</View>;
+function MenuItem({ label, icon, onPress, isDestructive }: OverflowMenuItem): ReactElement {
+  const color = isDestructive ? colors.danger : colors.text;
 
   return (
-    <View style={styles.anchor}>
-      <Menu
-        visible
-        onDismiss={() => setIsOpen(false)}
-        anchorPosition="bottom"
-        mode="flat"
-        contentStyle={styles.menu}
-        anchor={button}
-      >
-        <View role="menu">
-          {items.map((item) => {
-            const color = item.isDestructive ? colors.danger : colors.text;
-            return (
-              <TouchableRipple
-                key={item.label}
-                role="menuitem"
-                aria-label={item.label}
-                onPress={() => {
-                  setIsOpen(false);
-                  item.onPress();
-                }}
-              >
-                <View style={styles.item}>
-                  <Icon name={item.icon} color={color} />
-                  <AppText color={color} style={styles.itemLabel}>
-                    {item.label}
-                  </AppText>
-                </View>
-              </TouchableRipple>
-            );
-          })}
-        </View>
-      </Menu>
-    </View>
+    <TouchableRipple role="menuitem" aria-label={label} onPress={onPress}>
+      <View style={styles.item}>
+        <Icon name={icon} color={color} />
+        <AppText color={color} style={styles.itemLabel}>
+          {label}
+        </AppText>
+      </View>
+    </TouchableRipple>
+  );
+}
+
+/** For the `trailing` slot of an `AppBar`, below which the menu opens. */
+export function OverflowMenu({ items }: { items: readonly OverflowMenuItem[] }): ReactElement {
+  const insets = useSafeAreaInsets();
+  const [isOpen, setIsOpen] = useState(false);
+
+  function closeMenu(): void {
+    setIsOpen(false);
+  }
+
+  function selectItem(item: OverflowMenuItem): void {
+    closeMenu();
+    item.onPress();
+  }
+
+  // Android's back button closes the menu instead of the screen.
+  usePreventRemove(isOpen, closeMenu);
+
+  // Not a native modal: an item may open one, which iOS refuses while another is closing.
+  return (
+    <>
+      <IconButton
+        icon="dots-horizontal"
+        label="More options"
+        color={colors.textSecondary}
+        onPress={() => setIsOpen(true)}
+        style={styles.button}
+      />
+      {isOpen && (
+        <Portal>
+          <View accessibilityViewIsModal onAccessibilityEscape={closeMenu} style={styles.overlay}>
+            <Pressable
+              role="button"
+              aria-label="Close menu"
+              onPress={closeMenu}
+              style={StyleSheet.absoluteFill}
+            />
+            <View role="menu" style={[styles.menu, { marginTop: insets.top + sizes.appBar }]}>
+              {items.map((item) => (
+                <MenuItem key={item.label} {...item} onPress={() => selectItem(item)} />
+              ))}
+            </View>
+          </View>
+        </Portal>
+      )}
+    </>
   );
 }
 
 const styles = StyleSheet.create({
-  anchor: { marginRight: -spacing.sm },
+  button: { marginRight: -spacing.sm },
+  overlay: { flex: 1, alignItems: 'flex-end', paddingHorizontal: spacing.sm },
   menu: {
     minWidth: 200,
     maxWidth: 288,
@@ -83,6 +89,7 @@ const styles = StyleSheet.create({
     borderColor: colors.outline,
     borderRadius: radius.card,
     backgroundColor: colors.card,
+    boxShadow: FLOATING_SHADOW,
   },
   item: {
     flexDirection: 'row',

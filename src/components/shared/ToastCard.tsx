@@ -1,7 +1,7 @@
 import { type ReactElement, useEffect } from 'react';
 import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 
-import { colors, radius, spacing, type Tone, toneColors, withAlpha } from '@/theme';
+import { colors, FLOATING_SHADOW, radius, spacing, type Tone, toneColors } from '@/theme';
 
 import { AppText } from './AppText';
 import type { IconName } from './Icon';
@@ -41,7 +41,7 @@ const styles = StyleSheet.create({
     borderWidth: 1,
     borderRadius: radius.modal,
     backgroundColor: colors.card,
-    boxShadow: `0 8px 24px ${withAlpha(colors.black, 0.45)}`,
+    boxShadow: FLOATING_SHADOW,
     // The toast covers the app bar, whose buttons must stay usable.
     pointerEvents: 'none',
   },
