@@ -16,7 +16,7 @@ import { useSessionLifecycle } from '@/hooks/useSessionLifecycle';
 import { RootNavigator } from '@/navigation/RootNavigator';
 import type { AppServices } from '@/services/appServices';
 import { createQueryClient } from '@/sync/queries';
-import { colors, fontAssets, paperTheme } from '@/theme';
+import { colors, fontAssets, materialTheme } from '@/theme';
 
 void SplashScreen.preventAutoHideAsync();
 
@@ -40,7 +40,7 @@ export function App({ services }: { services: AppServices }): ReactElement | nul
           <ServicesContext value={services}>
             <ActiveSessionContext value={activeSession}>
               <QueryClientProvider client={activeSession?.queryClient ?? signedOutQueryClient}>
-                <PaperProvider theme={paperTheme}>
+                <PaperProvider theme={materialTheme}>
                   <StatusBar style="light" />
                   <ErrorBoundary>
                     <RootNavigator isSignedIn={activeSession !== null} />

@@ -1,6 +1,6 @@
 import { captureScreen } from '../support/captureScreen';
 import { expect, test } from '../support/fixtures';
-import { BikeHistory, suspendScanList } from '../support/historyData';
+import { BikeHistory, storeQueuedScans, suspendScanList } from '../support/historyData';
 
 const FRONT_PADS = { component: 'brake_pads', wheelPosition: 'front' };
 
@@ -10,6 +10,46 @@ test('Home without scans', async ({ api, page, phone }) => {
   await phone.launch(account);
   await expect(phone.findText(/^No scans yet/)).toBeVisible();
   await captureScreen(page, 'home-empty');
+});
+
+test('Home and History without bikes', async ({ api, page, phone }) => {
+  await phone.launch(await api.createAccount());
+  await phone.tapButton('Not now');
+  await expect(phone.findText('No bikes yet')).toBeVisible();
+  await captureScreen(page, 'home-no-bikes');
+
+  await phone.openTab('History');
+  await captureScreen(page, 'history-no-bikes');
+});
+
+test('Home and History after a year of riding', async ({ api, page, phone }) => {
+  await phone.launch(await api.logInSeededAccount());
+  await expect(phone.findText('Parts')).toBeVisible();
+  await captureScreen(page, 'home-seeded');
+
+  await phone.openTab('History');
+  await expect(phone.findText('Trends')).toBeVisible();
+  await captureScreen(page, 'history-seeded-timeline');
+
+  await page.getByRole('radio', { name: 'Chain', exact: true }).click();
+  await expect(phone.findText(/reaches Danger around/)).toBeVisible();
+  await captureScreen(page, 'history-seeded');
+});
+
+test('Home after a render error', async ({ api, page, phone }) => {
+  const account = await api.createAccount();
+  const bike = await api.createBike(account);
+  // React cannot render an object as text. It logs that error, which is expected here.
+  await page.route(`${api.url}/bikes`, (route) =>
+    route.fulfill({ json: [{ ...bike, nickname: {} }] }),
+  );
+  await page.addInitScript(() => {
+    console.error = () => {};
+  });
+
+  await phone.launch(account);
+  await expect(page.getByRole('button', { name: 'Restart' })).toBeVisible();
+  await captureScreen(page, 'error-boundary');
 });
 
 test('Home and History while loading and after an error', async ({ api, page, phone }) => {
@@ -71,22 +111,11 @@ test('Home with unfinished scans', async ({ api, page, phone }) => {
   await phone.launch(account);
   await phone.waitUntilStored('scan-summaries');
   await phone.goOffline();
-  const queuedScans = [
+  await storeQueuedScans(page, account, bike, [
     { component: 'rotor_front', errorCode: null },
     { component: 'chain', errorCode: null },
     { component: 'cassette', errorCode: 'quota_exceeded' },
-  ].map((fields) => ({
-    id: crypto.randomUUID(),
-    userId: account.user.id,
-    bikeId: bike.id,
-    kind: 'photo',
-    createdAt: new Date().toISOString(),
-    ...fields,
-  }));
-  await page.evaluate(
-    (value) => localStorage.setItem('wearline:store:scan-queue', value),
-    JSON.stringify({ state: { queuedScans }, version: 1 }),
-  );
+  ]);
   await phone.restart();
   await expect(phone.findText('Will analyse when online')).toBeVisible();
   await captureScreen(page, 'home-unfinished');

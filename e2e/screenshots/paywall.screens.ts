@@ -1,6 +1,7 @@
 import type { Route } from '@playwright/test';
 import { captureScreen } from '../support/captureScreen';
 import { expect, test } from '../support/fixtures';
+import { BikeHistory } from '../support/historyData';
 import { pickLibraryPhoto } from '../support/photoScan';
 import type { TestApi } from '../support/testApi';
 import type { TestPhone } from '../support/testPhone';
@@ -86,4 +87,26 @@ test('opened by Sound scan and by the quota', async ({ api, page, phone }) => {
   await phone.tapButton('Analyse');
   await expect(phone.findText('Annual')).toBeVisible();
   await captureScreen(page, 'paywall-quota');
+});
+
+test('opened by the shop report and by the forecast', async ({ api, page, phone }) => {
+  const account = await api.createAccount();
+  const history = new BikeHistory(api, account, await api.createBike(account));
+  await history.addScan(20, 60);
+  await history.addScan(35, 30);
+  await history.addScan(50, 0);
+  await phone.launch(account);
+
+  await phone.tapButton(/Shop report/);
+  await expect(phone.findText('Annual')).toBeVisible();
+  await captureScreen(page, 'paywall-report');
+
+  await phone.tapButton('Close');
+  await phone.openTab('History');
+  await page.getByRole('radio', { name: 'Chain' }).click();
+  await captureScreen(page, 'history-forecast-locked');
+
+  await phone.tapButton(/with Pro/);
+  await expect(phone.findText('Annual')).toBeVisible();
+  await captureScreen(page, 'paywall-forecast');
 });

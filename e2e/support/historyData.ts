@@ -48,3 +48,24 @@ export async function suspendScanList(page: Page) {
   });
   return failRequests;
 }
+
+/** Replaces the persisted queue with photo scans. The app reads it at its next start. */
+export async function storeQueuedScans(
+  page: Page,
+  account: Account,
+  bike: Bike,
+  scans: { component: string; errorCode: string | null }[],
+) {
+  const queuedScans = scans.map((scan) => ({
+    id: randomUUID(),
+    userId: account.user.id,
+    bikeId: bike.id,
+    kind: 'photo',
+    createdAt: new Date().toISOString(),
+    ...scan,
+  }));
+  await page.evaluate(
+    (value) => localStorage.setItem('wearline:store:scan-queue', value),
+    JSON.stringify({ state: { queuedScans }, version: 1 }),
+  );
+}

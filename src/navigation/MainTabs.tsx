@@ -32,6 +32,8 @@ export function MainTabs(): ReactElement {
         tabBarAccessibilityLabel: route.name,
         tabBarActiveTintColor: colors.accent,
         tabBarInactiveTintColor: colors.textSecondary,
+        // The bar has a fixed height, which would clip a scaled label.
+        tabBarAllowFontScaling: false,
         tabBarLabelPosition: 'below-icon',
         tabBarLabelStyle: typography.badge,
         tabBarStyle: {

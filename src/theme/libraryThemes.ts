@@ -5,7 +5,7 @@ import { colors } from './colors';
 import { fontFamilies } from './typography';
 
 // Paper's Babel plugin has no mapping for MD3DarkTheme, so importing it bundles every component.
-export const paperTheme: MD3Theme = {
+export const materialTheme: MD3Theme = {
   ...DefaultTheme,
   dark: true,
   fonts: configureFonts({ config: { fontFamily: fontFamilies.regular, letterSpacing: 0 } }),

@@ -42,6 +42,7 @@ export function LinkFailureModal({
   return (
     <ConfirmationModal
       isVisible
+      isAnimated={false}
       icon="link-variant-off"
       title={refusal?.title ?? 'We couldn’t sign you in'}
       message={refusal?.message ?? getErrorMessage(error)}

@@ -17,6 +17,7 @@ export function SwitchAccountModal({ auth, onCancel }: SwitchAccountModalProps):
   return (
     <ConfirmationModal
       isVisible
+      isAnimated={false}
       icon="account-switch-outline"
       title="Switch account?"
       message={`This link is for ${auth.user.email}. Switching signs you out of ${email}.`}

@@ -164,6 +164,6 @@ describe('an existing bike', () => {
 
     setPhoneOnline(true);
 
-    expect(await screen.findByText('This bike is gone')).toBeOnTheScreen();
+    expect(await screen.findByText('This bike was deleted')).toBeOnTheScreen();
   });
 });

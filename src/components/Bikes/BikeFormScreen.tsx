@@ -3,13 +3,12 @@ import Toast from 'react-native-toast-message';
 import {
   AppBar,
   Button,
+  DeletedBikeScreen,
   DiscardChangesModal,
-  EmptyView,
   FieldMessage,
   FormContent,
   IconButton,
   Screen,
-  ScrollContent,
 } from '@/components/shared';
 import { useBikeForm } from '@/hooks/useBikeForm';
 import { useBike, useCreateBike, useUpdateBike } from '@/hooks/useBikes';
@@ -44,21 +43,7 @@ export function BikeFormScreen({ navigation, route }: RootScreenProps<'BikeForm'
     });
   }
 
-  if (isDeletedElsewhere) {
-    return (
-      <Screen header={<AppBar title="Edit bike" onClose={navigation.goBack} />}>
-        <ScrollContent>
-          <EmptyView
-            icon="bicycle-electric"
-            title="This bike is gone"
-            message="It was deleted, perhaps on another phone."
-          >
-            <Button label="Go back" variant="accent-outlined" onPress={navigation.goBack} />
-          </EmptyView>
-        </ScrollContent>
-      </Screen>
-    );
-  }
+  if (isDeletedElsewhere) return <DeletedBikeScreen title="Edit bike" />;
 
   const deleteButton = bike && (
     <IconButton

@@ -1,6 +1,6 @@
 import { Fragment, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Card, Divider, Icon, IconBox, ListRow, Skeleton, Spinner } from '@/components/shared';
+import { Card, Divider, Icon, IconBox, ListRow, Skeleton } from '@/components/shared';
 import { useActiveBike, useBikes } from '@/hooks/useBikes';
 import { useRootNavigation } from '@/hooks/useRootNavigation';
 import { colors, radius, spacing } from '@/theme';
@@ -11,7 +11,7 @@ import { DeleteBikeModal } from './DeleteBikeModal';
 
 export function BikeList(): ReactElement {
   const navigation = useRootNavigation();
-  const { data: bikes, error, isFetching, refetch } = useBikes();
+  const { data: bikes, error, refetch } = useBikes();
   const activeBike = useActiveBike();
   const [bikeToDelete, setBikeToDelete] = useState<Bike>();
 
@@ -23,7 +23,7 @@ export function BikeList(): ReactElement {
           subtitle={getErrorMessage(error)}
           accessibilityHint="Tries again"
           leading={<IconBox icon="alert-circle-outline" tone="watch" />}
-          trailing={isFetching ? <Spinner /> : <Icon name="refresh" color={colors.accentText} />}
+          trailing={<Icon name="refresh" color={colors.accentText} />}
           onPress={() => void refetch()}
         />
       </Card>

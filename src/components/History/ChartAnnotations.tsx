@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { Circle, G, Line } from 'react-native-svg';
 import { colors } from '@/theme';
 import type { DoneScanSummary } from '@/types/scan';
-import type { ChartScale, PlotArea } from '@/utils/chartGeometry';
+import type { ChartScale, PlotArea } from '@/utils/chartScale';
 import type { WearForecast } from '@/utils/forecast';
 import { MIN_DANGER_SCORE } from '@/utils/wearBands';
 import { ChartLabel } from './ChartLabel';

@@ -1,12 +1,7 @@
 import type { ReactElement } from 'react';
 import { G, Line, Rect } from 'react-native-svg';
 import { colors } from '@/theme';
-import {
-  type ChartScale,
-  getTimeTicks,
-  type PlotArea,
-  type TimeRange,
-} from '@/utils/chartGeometry';
+import { type ChartScale, getTimeTicks, type PlotArea, type TimeRange } from '@/utils/chartScale';
 import { MAX_WEAR_SCORE, WEAR_BANDS } from '@/utils/wearBands';
 import { ChartLabel } from './ChartLabel';
 

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { G, Path } from 'react-native-svg';
 import { colors } from '@/theme';
 import type { DoneScanSummary } from '@/types/scan';
-import { type ChartScale, createLinePath } from '@/utils/chartGeometry';
+import { type ChartScale, createLinePath } from '@/utils/chartScale';
 import { getTrendLines, isMeasurement, type Trend } from '@/utils/trends';
 import { WEAR_BANDS } from '@/utils/wearBands';
 

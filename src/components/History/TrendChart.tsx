@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Svg from 'react-native-svg';
 import type { DoneScanSummary } from '@/types/scan';
-import { createChartScale, findNearestScan, getTimeRange } from '@/utils/chartGeometry';
+import { createChartScale, findNearestScan, getTimeRange } from '@/utils/chartScale';
 import type { WearForecast } from '@/utils/forecast';
 import { describeTrend } from '@/utils/trendDescriptions';
 import type { Trend } from '@/utils/trends';

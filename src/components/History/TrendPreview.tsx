@@ -4,7 +4,7 @@ import { TouchableRipple } from 'react-native-paper';
 import Svg, { Circle, Path } from 'react-native-svg';
 import { AppText } from '@/components/shared';
 import { colors, radius, spacing } from '@/theme';
-import { createChartScale, createLinePath, getTimeRange } from '@/utils/chartGeometry';
+import { createChartScale, createLinePath, getTimeRange } from '@/utils/chartScale';
 import { WEAR_LEVEL_LABELS } from '@/utils/labels';
 import { getPartLabel } from '@/utils/parts';
 import { joinDetails } from '@/utils/text';

@@ -5,9 +5,9 @@ import { AppText, Badge, BikeDiagram, type BikePartColors, Card } from '@/compon
 import { colors, radius, spacing, type Tone, toneColors } from '@/theme';
 import type { Bike } from '@/types/api';
 import type { PartId } from '@/types/part';
-import type { PartCondition } from '@/utils/partConditions';
+import { PART_STATUS_LABELS, type PartCondition } from '@/utils/partConditions';
 import { getPartLabel } from '@/utils/parts';
-import { PART_STATUS_STYLES } from './partStatusStyles';
+import { PART_STATUS_TONES } from './partStatusTones';
 
 interface DiagramCardProps {
   bike: Bike;
@@ -20,10 +20,7 @@ function getPartColors(conditions: PartCondition[]): BikePartColors {
   return Object.fromEntries(
     conditions
       .filter(({ status }) => status !== 'unchecked')
-      .map(({ partId, status }) => [
-        partId,
-        toneColors[PART_STATUS_STYLES[status].tone].foreground,
-      ]),
+      .map(({ partId, status }) => [partId, toneColors[PART_STATUS_TONES[status]].foreground]),
   );
 }
 
@@ -32,8 +29,7 @@ function countStatuses(conditions: PartCondition[]): { label: string; tone: Tone
   const statuses = conditions.map(({ status }) => (status === 'new' ? 'good' : status));
   return [...new Set(statuses)].map((status) => {
     const partCount = statuses.filter((candidate) => candidate === status).length;
-    const { label, tone } = PART_STATUS_STYLES[status];
-    return { label: `${partCount} ${label}`, tone };
+    return { label: `${partCount} ${PART_STATUS_LABELS[status]}`, tone: PART_STATUS_TONES[status] };
   });
 }
 

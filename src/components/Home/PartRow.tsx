@@ -13,10 +13,10 @@ import { colors } from '@/theme';
 import type { Bike } from '@/types/api';
 import type { DoneScanSummary } from '@/types/scan';
 import { formatAge } from '@/utils/dates';
-import { isScanStale, type PartCondition } from '@/utils/partConditions';
+import { isScanStale, PART_STATUS_LABELS, type PartCondition } from '@/utils/partConditions';
 import { getPartLabel, isWearPart } from '@/utils/parts';
 import { joinDetails } from '@/utils/text';
-import { PART_STATUS_STYLES } from './partStatusStyles';
+import { PART_STATUS_TONES } from './partStatusTones';
 
 interface PartRowProps {
   bike: Bike;
@@ -34,7 +34,7 @@ interface RowContent {
 function getResultContent(scan: DoneScanSummary, isStale: boolean): RowContent {
   return {
     subtitle: joinDetails(`Wear ${scan.wearScore}`, formatAge(scan.createdAt)),
-    spokenStatus: joinDetails(PART_STATUS_STYLES[scan.wearLevel].label, isStale && 'Check again'),
+    spokenStatus: joinDetails(PART_STATUS_LABELS[scan.wearLevel], isStale && 'Check again'),
     trailing: (
       <View style={styles.status}>
         <WearBadge level={scan.wearLevel} />
@@ -83,9 +83,7 @@ export function PartRow({ bike, condition, onPress }: PartRowProps): ReactElemen
       title={title}
       subtitle={subtitle}
       aria-label={joinDetails(title, spokenStatus, subtitle)}
-      leading={
-        <IconBox glyph={getPartGlyphName(partId, bike)} tone={PART_STATUS_STYLES[status].tone} />
-      }
+      leading={<IconBox glyph={getPartGlyphName(partId, bike)} tone={PART_STATUS_TONES[status]} />}
       trailing={trailing}
       hasChevron={status !== 'unchecked'}
       onPress={onPress}

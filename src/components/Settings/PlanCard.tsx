@@ -19,7 +19,7 @@ import { getRemainingScanCount } from '@/utils/usage';
 
 export function PlanCard(): ReactElement {
   const { email } = useActiveSession();
-  const { data: user, error, isFetching, refetch } = useUser();
+  const { data: user, error, refetch } = useUser();
 
   return (
     <Card hasGlow>
@@ -47,7 +47,7 @@ export function PlanCard(): ReactElement {
             label="Try again"
             aria-label="Load your plan again"
             variant="text"
-            isPending={isFetching}
+
             onPress={() => void refetch()}
             style={styles.inlineButton}
           />

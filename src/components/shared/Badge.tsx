@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { radius, spacing, type Tone, toneColors } from '@/theme';
 
@@ -10,15 +10,14 @@ interface BadgeProps {
   label: string;
   tone?: Tone;
   icon?: IconName;
-  style?: StyleProp<ViewStyle>;
 }
 
-export function Badge({ label, tone = 'neutral', icon, style }: BadgeProps): ReactElement {
+export function Badge({ label, tone = 'neutral', icon }: BadgeProps): ReactElement {
   const { text, background } = toneColors[tone];
 
   // The outer row keeps the tint at the label's width inside a stretching column.
   return (
-    <View style={[styles.row, style]}>
+    <View style={styles.row}>
       <View style={[styles.badge, { backgroundColor: background }]}>
         {icon && <Icon name={icon} size={14} color={text} />}
         <AppText variant="badge" color={text} style={styles.label}>

@@ -19,7 +19,7 @@ import { Spinner } from './Spinner';
 
 type ButtonVariant = 'filled' | 'outlined' | 'accent-outlined' | 'text' | 'destructive';
 
-const VARIANT_COLORS: Record<ButtonVariant, { background: Color; border: Color; label: Color }> = {
+const PALETTES: Record<ButtonVariant, { background: Color; border: Color; label: Color }> = {
   filled: { background: colors.accent, border: colors.accent, label: colors.onAccent },
   outlined: { background: colors.transparent, border: colors.outline, label: colors.text },
   'accent-outlined': {
@@ -60,7 +60,7 @@ export function Button({
   'aria-label': spokenLabel = label,
   style,
 }: ButtonProps): ReactElement {
-  const variantColors = VARIANT_COLORS[variant];
+  const palette = PALETTES[variant];
 
   return (
     <TouchableRipple
@@ -70,21 +70,21 @@ export function Button({
       aria-busy={isPending}
       disabled={isDisabled || isPending}
       onPress={onPress}
-      rippleColor={withAlpha(variantColors.label, 0.16)}
+      rippleColor={withAlpha(palette.label, 0.16)}
       style={[
         styles.button,
-        { backgroundColor: variantColors.background, borderColor: variantColors.border },
+        { backgroundColor: palette.background, borderColor: palette.border },
         variant === 'text' && styles.textButton,
         isDisabled && styles.disabled,
         style,
       ]}
     >
       <View style={styles.content}>
-        {isPending && <Spinner color={variantColors.label} />}
-        {icon && !isPending && <Icon name={icon} color={variantColors.label} />}
+        {isPending && <Spinner color={palette.label} />}
+        {icon && !isPending && <Icon name={icon} color={palette.label} />}
         <AppText
           variant={variant === 'filled' ? 'bodyStrong' : 'bodyMedium'}
-          color={variantColors.label}
+          color={palette.label}
           align="center"
           style={styles.label}
         >

@@ -1,5 +1,5 @@
 import type { ReactElement, ReactNode } from 'react';
-import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { TouchableRipple } from 'react-native-paper';
 
 import { colors, radius, sizes, spacing, type Tone, toneColors, withAlpha } from '@/theme';
@@ -27,7 +27,6 @@ interface CalloutProps {
   actionLabel?: string;
   /** Shown below the message, such as buttons. Not for use with `onPress`. */
   children?: ReactNode;
-  style?: StyleProp<ViewStyle>;
 }
 
 export function Callout({
@@ -38,13 +37,11 @@ export function Callout({
   onPress,
   actionLabel,
   children,
-  style,
 }: CalloutProps): ReactElement {
   const { foreground, text, border } = toneColors[tone];
   const containerStyle = [
     styles.callout,
     { borderColor: border, backgroundColor: withAlpha(foreground, 0.1) },
-    style,
   ];
   const content = (
     <View style={styles.content}>

@@ -15,7 +15,6 @@ interface ChipProps {
   icon?: IconName;
   /** Marks a chip that opens a picker. */
   hasChevron?: boolean;
-  isDisabled?: boolean;
   /** Spoken name, where `label` alone is ambiguous. */
   'aria-label'?: string;
   style?: StyleProp<ViewStyle>;
@@ -27,7 +26,6 @@ export function Chip({
   isSelected,
   icon,
   hasChevron = false,
-  isDisabled = false,
   'aria-label': spokenLabel = label,
   style,
 }: ChipProps): ReactElement {
@@ -37,7 +35,6 @@ export function Chip({
     <SelectableSurface
       label={spokenLabel}
       isSelected={isSelected}
-      isDisabled={isDisabled}
       onPress={onPress}
       style={[styles.chip, style]}
     >

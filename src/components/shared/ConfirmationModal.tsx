@@ -22,6 +22,8 @@ interface ConfirmationModalProps {
   onConfirm: () => void;
   onCancel: () => void;
   isDestructive?: boolean;
+  /** See `ModalOverlay`. */
+  isAnimated?: boolean;
   /** Shows a spinner on the confirm button and prevents cancelling. */
   isPending?: boolean;
   /** Why the confirmed action failed. */
@@ -40,6 +42,7 @@ export function ConfirmationModal({
   onConfirm,
   onCancel,
   isDestructive = false,
+  isAnimated,
   isPending = false,
   error,
   children,
@@ -51,7 +54,12 @@ export function ConfirmationModal({
   }
 
   return (
-    <ModalOverlay isVisible={isVisible} label={title} onDismiss={cancelUnlessPending}>
+    <ModalOverlay
+      isVisible={isVisible}
+      isAnimated={isAnimated}
+      label={title}
+      onDismiss={cancelUnlessPending}
+    >
       <View style={[styles.centered, { marginTop: insets.top, marginBottom: insets.bottom }]}>
         <ScrollView
           alwaysBounceVertical={false}

@@ -6,14 +6,18 @@ import { EmptyView } from './EmptyView';
 import { Screen } from './Screen';
 import { ScrollContent } from './ScrollContent';
 
-/** Replaces a scan screen whose bike was deleted while it was open. */
+/** Replaces a screen whose bike was deleted while it was open. */
 export function DeletedBikeScreen({ title }: { title: string }): ReactElement {
   const navigation = useRootNavigation();
 
   return (
     <Screen header={<AppBar title={title} onClose={navigation.goBack} />}>
       <ScrollContent>
-        <EmptyView icon="bike" title="This bike was deleted" message="Choose another bike to scan.">
+        <EmptyView
+          icon="bicycle-electric"
+          title="This bike was deleted"
+          message="That may have happened on another phone."
+        >
           <Button label="Go back" onPress={navigation.goBack} />
         </EmptyView>
       </ScrollContent>

@@ -8,7 +8,7 @@ import { Icon, type IconName } from './Icon';
 
 type IconButtonVariant = 'plain' | 'filled' | 'overlay';
 
-const VARIANT_COLORS: Record<IconButtonVariant, { background: Color; icon: Color }> = {
+const PALETTES: Record<IconButtonVariant, { background: Color; icon: Color }> = {
   plain: { background: colors.transparent, icon: colors.text },
   filled: { background: colors.accent, icon: colors.onAccent },
   overlay: { background: withAlpha(colors.black, 0.6), icon: colors.white },
@@ -38,7 +38,7 @@ export function IconButton({
   isDisabled = false,
   style,
 }: IconButtonProps): ReactElement {
-  const variantColors = VARIANT_COLORS[variant];
+  const palette = PALETTES[variant];
 
   return (
     <TouchableRipple
@@ -49,12 +49,12 @@ export function IconButton({
       onPress={onPress}
       style={[
         styles.button,
-        { width: size, height: size, backgroundColor: variantColors.background },
+        { width: size, height: size, backgroundColor: palette.background },
         isDisabled && styles.disabled,
         style,
       ]}
     >
-      <Icon name={icon} size={Math.round(size * 0.54)} color={color ?? variantColors.icon} />
+      <Icon name={icon} size={Math.round(size * 0.54)} color={color ?? palette.icon} />
     </TouchableRipple>
   );
 }

@@ -1,11 +1,5 @@
 import type { ReactElement, ReactNode } from 'react';
-import {
-  type AccessibilityProps,
-  type StyleProp,
-  StyleSheet,
-  View,
-  type ViewStyle,
-} from 'react-native';
+import { type AccessibilityProps, StyleSheet, View } from 'react-native';
 import { TouchableRipple } from 'react-native-paper';
 
 import { type Color, colors, spacing } from '@/theme';
@@ -25,7 +19,6 @@ interface ListRowProps extends AccessibilityProps {
   hasChevron?: boolean;
   onPress?: () => void;
   isDisabled?: boolean;
-  style?: StyleProp<ViewStyle>;
 }
 
 /** Has its own padding: put it in a flush `Card`, with an inset `Divider` between rows. */

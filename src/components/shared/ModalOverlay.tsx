@@ -12,6 +12,8 @@ interface ModalOverlayProps {
   label: string;
   /** Called by the backdrop, Android's back button and VoiceOver's escape gesture. */
   onDismiss: () => void;
+  /** False where another modal may follow at once: iOS cannot open one while another fades out. */
+  isAnimated?: boolean;
   children: ReactNode;
 }
 
@@ -20,6 +22,7 @@ export function ModalOverlay({
   isVisible,
   label,
   onDismiss,
+  isAnimated = true,
   children,
 }: ModalOverlayProps): ReactElement {
   const insets = useSafeAreaInsets();
@@ -32,7 +35,7 @@ export function ModalOverlay({
       navigationBarTranslucent
       aria-label={label}
       visible={isVisible}
-      animationType={isMotionReduced ? 'none' : 'fade'}
+      animationType={isAnimated && !isMotionReduced ? 'fade' : 'none'}
       onRequestClose={onDismiss}
     >
       <KeyboardAvoidingView

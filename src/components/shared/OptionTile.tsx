@@ -14,7 +14,6 @@ interface OptionTileProps {
   onPress: () => void;
   /** Smaller and centred, for four tiles in a row. */
   isCompact?: boolean;
-  isDisabled?: boolean;
   /** The parent grid sets the tile's width here. */
   style?: StyleProp<ViewStyle>;
 }
@@ -25,14 +24,12 @@ export function OptionTile({
   isSelected,
   onPress,
   isCompact = false,
-  isDisabled = false,
   style,
 }: OptionTileProps): ReactElement {
   return (
     <SelectableSurface
       label={label}
       isSelected={isSelected}
-      isDisabled={isDisabled}
       onPress={onPress}
       style={[styles.tile, isSelected && !isCompact && styles.glow, style]}
     >

@@ -6,14 +6,13 @@ import { ErrorView } from './ErrorView';
 interface QueryErrorViewProps {
   error: unknown;
   onRetry: () => void;
-  isRetrying?: boolean;
 }
 
 /** The offline or error state of a screen that has no cached data. */
-export function QueryErrorView({ error, ...retryProps }: QueryErrorViewProps): ReactElement {
+export function QueryErrorView({ error, onRetry }: QueryErrorViewProps): ReactElement {
   const offlineProps =
     getErrorCode(error) === 'network_error'
       ? ({ title: 'No connection', icon: 'cloud-off-outline' } as const)
       : {};
-  return <ErrorView message={getErrorMessage(error)} {...offlineProps} {...retryProps} />;
+  return <ErrorView message={getErrorMessage(error)} onRetry={onRetry} {...offlineProps} />;
 }

@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import Swipeable, { type SwipeableMethods } from 'react-native-gesture-handler/ReanimatedSwipeable';
 import { TouchableRipple } from 'react-native-paper';
 
-import { colors, toneColors } from '@/theme';
+import { colors, spacing, toneColors } from '@/theme';
 
 import { AppText } from './AppText';
 import { Icon } from './Icon';
@@ -64,5 +64,11 @@ export function SwipeableRow({ children, onEdit, onDelete }: SwipeableRowProps):
 const styles = StyleSheet.create({
   content: { backgroundColor: colors.card },
   actions: { flexDirection: 'row' },
-  action: { alignItems: 'center', justifyContent: 'center', gap: 2, minWidth: 72 },
+  action: {
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: 2,
+    minWidth: 72,
+    paddingHorizontal: spacing.sm,
+  },
 });

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { Pressable, type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
+import { Pressable, StyleSheet, View } from 'react-native';
 
 import { colors, radius, withAlpha } from '@/theme';
 
@@ -21,7 +21,6 @@ interface BikeDiagramProps extends BikeEquipment {
   onPartPress?: (partId: BikePartId) => void;
   /** The diagram fills its parent's width up to this value, and is centred. */
   maxWidth?: number;
-  style?: StyleProp<ViewStyle>;
 }
 
 export function BikeDiagram({
@@ -29,11 +28,10 @@ export function BikeDiagram({
   summary,
   onPartPress,
   maxWidth = VIEW_BOX.width,
-  style,
   ...equipment
 }: BikeDiagramProps): ReactElement {
   return (
-    <View style={[styles.container, { maxWidth }, style]}>
+    <View style={[styles.container, { maxWidth }]}>
       <View
         accessible
         role="img"

@@ -1,7 +1,7 @@
 import { buildResult } from '@test/resultFactories';
 import { millisecondsInDay, millisecondsInMinute } from 'date-fns/constants';
 import * as fc from 'fast-check';
-import { createChartScale, findNearestScan, getTimeRange, getTimeTicks } from './chartGeometry';
+import { createChartScale, findNearestScan, getTimeRange, getTimeTicks } from './chartScale';
 
 const AREA = { left: 20, right: 220, top: 10, bottom: 110 };
 const START_MS = new Date(2026, 0, 10, 9).getTime();

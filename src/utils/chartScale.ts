@@ -5,8 +5,8 @@ import type { DoneScanSummary } from '@/types/scan';
 import { formatDate, formatDayAndTime, formatShortDay } from './dates';
 import { MAX_WEAR_SCORE } from './wearBands';
 
-const MIN_SPAN_DAYS_FOR_DAY_TICKS = 3;
-const MIN_SPAN_DAYS_FOR_MONTH_TICKS = 80;
+const MIN_RANGE_DAYS_FOR_DAY_TICKS = 3;
+const MIN_RANGE_DAYS_FOR_MONTH_TICKS = 80;
 const MONTH_STEPS = [1, 2, 3, 4, 6, 12];
 
 export interface TimeRange {
@@ -105,8 +105,8 @@ function getMonthTicks({ startMs, endMs }: TimeRange, maxTickCount: number): Tim
 
 /** Labels months, days or just both ends, whichever suits the length of `range`. */
 export function getTimeTicks(range: TimeRange, maxTickCount: number): TimeTick[] {
-  const spanDays = (range.endMs - range.startMs) / millisecondsInDay;
-  if (spanDays >= MIN_SPAN_DAYS_FOR_MONTH_TICKS) return getMonthTicks(range, maxTickCount);
-  if (spanDays >= MIN_SPAN_DAYS_FOR_DAY_TICKS) return getDayTicks(range, maxTickCount);
+  const rangeDays = (range.endMs - range.startMs) / millisecondsInDay;
+  if (rangeDays >= MIN_RANGE_DAYS_FOR_MONTH_TICKS) return getMonthTicks(range, maxTickCount);
+  if (rangeDays >= MIN_RANGE_DAYS_FOR_DAY_TICKS) return getDayTicks(range, maxTickCount);
   return getEndpointTicks(range);
 }
