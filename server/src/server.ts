@@ -1,6 +1,7 @@
 import type { RequestListener } from 'node:http';
 import { closeDependencies, type Dependencies } from './dependencies.js';
 import { listen } from './http/listen.js';
+import { scheduleMediaCleanup } from './modules/scans/media-cleanup.js';
 import { startWorkers } from './workers.js';
 
 /** Time for a request's work other than its one model call. */
@@ -19,10 +20,12 @@ export async function startServer(
   const { config, jobQueue } = dependencies;
   const listener = await listen(app, config.PORT);
   startWorkers(dependencies);
+  const mediaCleanupTimer = scheduleMediaCleanup(dependencies);
 
   return {
     port: listener.port,
     async stop() {
+      clearInterval(mediaCleanupTimer);
       await Promise.all([
         listener.close(config.MODEL_TIMEOUT_MS + DRAIN_MARGIN_MS),
         jobQueue.stop(),

@@ -3,6 +3,7 @@ import { readFile } from 'node:fs/promises';
 import { getOnlyRow, runTransaction } from '../../src/db/client.js';
 import { type BikeRow, type ScanRow, scans } from '../../src/db/schema/index.js';
 import type { Dependencies } from '../../src/dependencies.js';
+import { createMediaPath } from '../../src/infrastructure/media-storage.js';
 import { getUsageMonth, incrementScansUsed } from '../../src/modules/account/usage.js';
 import { getAnalyser } from '../../src/modules/analysis/analysers.js';
 import { failScan, saveDiagnosis } from '../../src/modules/analysis/analysis.service.js';
@@ -35,6 +36,8 @@ async function insertCapture(
 ): Promise<ScanRow> {
   const { kind, component, wheelPosition, note, noiseCondition } = capture;
   const { file, scanColumns } = await getAnalyser(kind).prepareMedia(media);
+  const mediaPath = createMediaPath(bike.userId, file);
+  await mediaStorage.saveMedia(mediaPath, file);
   const createdAt = getPastDate(capture.daysAgo);
   return getOnlyRow(
     await db
@@ -49,7 +52,7 @@ async function insertCapture(
         wheelPosition,
         note,
         noiseCondition,
-        mediaPath: await mediaStorage.saveMedia(bike.userId, file),
+        mediaPath,
         status: 'analysing',
         usageMonth: getUsageMonth(createdAt),
         createdAt,
@@ -74,7 +77,7 @@ async function saveResult(
   });
 }
 
-/** Like the two functions below, returns the scan's id. */
+/** Returns the scan's id, as do seedUnrecognisedPhoto() and seedSound(). */
 export async function seedPhoto(context: SeedContext, photo: SeedPhoto): Promise<string> {
   const { component, wearScore, isUnsafe } = photo;
   const media = await renderSamplePhoto(component, wearScore);

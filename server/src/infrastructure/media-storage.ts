@@ -8,11 +8,15 @@ export interface MediaFile {
   thumbnail?: Buffer;
 }
 
+export function createMediaPath(userId: string, { extension }: MediaFile): string {
+  return `${userId}/${randomUUID()}.${extension}`;
+}
+
 export function getThumbnailPath(mediaPath: string): string {
   return `${mediaPath}.thumbnail.jpg`;
 }
 
-/** Files under one directory. A mediaPath is `<userId>/<random UUID>.<extension>`. */
+/** Files under rootDirectory, to which every mediaPath is relative. */
 export class MediaStorage {
   readonly rootDirectory: string;
 
@@ -20,29 +24,21 @@ export class MediaStorage {
     this.rootDirectory = path.resolve(rootDirectory);
   }
 
-  /** Returns the new mediaPath once the files are flushed to disk. */
-  async saveMedia(userId: string, { extension, content, thumbnail }: MediaFile): Promise<string> {
-    const mediaPath = `${userId}/${randomUUID()}.${extension}`;
-    await mkdir(this.resolvePath(userId), { recursive: true });
-    try {
-      await writeFile(this.resolvePath(mediaPath), content, { flush: true });
-      if (thumbnail) {
-        await writeFile(this.resolvePath(getThumbnailPath(mediaPath)), thumbnail, { flush: true });
-      }
-    } catch (error) {
-      await this.deleteMedia(mediaPath);
-      throw error;
+  /** Resolves once the files are flushed to disk. */
+  async saveMedia(mediaPath: string, { content, thumbnail }: MediaFile): Promise<void> {
+    await mkdir(this.resolvePath(path.dirname(mediaPath)), { recursive: true });
+    await writeFile(this.resolvePath(mediaPath), content, { flush: true });
+    if (thumbnail) {
+      await writeFile(this.resolvePath(getThumbnailPath(mediaPath)), thumbnail, { flush: true });
     }
-    return mediaPath;
   }
 
   async readMedia(mediaPath: string): Promise<Buffer> {
     return readFile(this.resolvePath(mediaPath));
   }
 
-  /** Also deletes the thumbnail. A measurement's mediaPath is null. */
-  async deleteMedia(mediaPath: string | null): Promise<void> {
-    if (mediaPath === null) return;
+  /** Also deletes the thumbnail. */
+  async deleteMedia(mediaPath: string): Promise<void> {
     await rm(this.resolvePath(mediaPath), { force: true });
     await rm(this.resolvePath(getThumbnailPath(mediaPath)), { force: true });
   }

@@ -4,3 +4,4 @@ export * from './guides.js';
 export * from './rate-limits.js';
 export * from './scans.js';
 export * from './service-records.js';
+export * from './unreferenced-media.js';

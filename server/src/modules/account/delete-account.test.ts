@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { readdir } from 'node:fs/promises';
 import { describe, expect, it, vi } from 'vitest';
 import {
   analyseScan,
@@ -112,18 +113,18 @@ describe('DELETE /account', () => {
     expect(await dumpDatabase()).toEqual(rowsWithoutUser);
   });
 
-  it('leaves no file from an upload that is stored after the deletion', async () => {
+  it('leaves no directory from an upload that is stored after the deletion', async () => {
     const user = await createTestUser();
     const { mediaStorage } = testServer;
     const saveMedia = mediaStorage.saveMedia.bind(mediaStorage);
-    vi.spyOn(mediaStorage, 'saveMedia').mockImplementationOnce(async (userId, file) => {
+    vi.spyOn(mediaStorage, 'saveMedia').mockImplementationOnce(async (mediaPath, file) => {
       await user.api.delete('/account').expect(204);
-      return saveMedia(userId, file);
+      return saveMedia(mediaPath, file);
     });
 
     await uploadScan(user).expect(401);
 
-    expect(await listMediaFiles(user.id)).toEqual([]);
+    expect(await readdir(mediaStorage.rootDirectory)).not.toContain(user.id);
   });
 
   it('keeps the account when its files cannot be deleted', async () => {

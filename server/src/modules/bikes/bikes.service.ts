@@ -6,6 +6,7 @@ import type { Dependencies } from '../../dependencies.js';
 import { ApiError, NotFoundError } from '../../http/errors.js';
 import { lockUser } from '../account/users.js';
 import { replaceMismatchedGuides } from '../guides/guide-replacement.js';
+import { deleteScanRows, deleteUnreferencedMedia } from '../scans/media-cleanup.js';
 import type { Bike, BikeInput, BikeUpdate } from './bikes.schemas.js';
 
 const MAX_BIKES_PER_USER = 50;
@@ -87,20 +88,17 @@ export async function updateBike(
 }
 
 export async function deleteBike(
-  { db, mediaStorage }: Dependencies,
+  dependencies: Dependencies,
   userId: string,
   bikeId: string,
 ): Promise<void> {
-  const deletedScans = await runTransaction(db, async (transaction) => {
+  const mediaPaths = await runTransaction(dependencies.db, async (transaction) => {
     await lockUser(transaction, userId);
     await getBike(transaction, userId, bikeId);
-    const bikeScans = await transaction
-      .select({ mediaPath: scans.mediaPath })
-      .from(scans)
-      .where(eq(scans.bikeId, bikeId));
+    const scanMediaPaths = await deleteScanRows(transaction, eq(scans.bikeId, bikeId));
     await transaction.delete(bikes).where(eq(bikes.id, bikeId));
-    return bikeScans;
+    return scanMediaPaths;
   });
 
-  for (const { mediaPath } of deletedScans) await mediaStorage.deleteMedia(mediaPath);
+  await deleteUnreferencedMedia(dependencies, mediaPaths);
 }

@@ -1,10 +1,13 @@
 import { runTransaction, type Transaction } from '../../db/client.js';
 import { scans } from '../../db/schema/index.js';
 import type { Dependencies } from '../../dependencies.js';
+import { ApiError } from '../../http/errors.js';
+import { createMediaPath } from '../../infrastructure/media-storage.js';
 import { getUsageMonth } from '../account/usage.js';
 import { lockUser } from '../account/users.js';
 import { getAnalyser } from '../analysis/analysers.js';
 import { getBike } from '../bikes/bikes.service.js';
+import { deleteUnreferencedMedia, markMediaUnreferenced, unmarkMedia } from './media-cleanup.js';
 import { assertAnalysisAllowed } from './scan-quota.js';
 import { getScan, isScanIdTaken } from './scans.queries.js';
 import type { Scan, ScanUpload } from './scans.schemas.js';
@@ -41,11 +44,13 @@ export async function uploadScan(
 
   await rateLimiters.modelRequests.consume(userId);
   const { file, scanColumns } = await getAnalyser(upload.kind).prepareMedia(media);
-  // Saved outside the transaction: file writes queue behind image processing in the thread pool.
-  const mediaPath = await mediaStorage.saveMedia(userId, file);
+  const mediaPath = createMediaPath(userId, file);
+  await markMediaUnreferenced(db, [mediaPath]);
 
   let isInserted = false;
   try {
+    // Saved outside the transaction: file writes queue behind image processing in the thread pool.
+    await mediaStorage.saveMedia(mediaPath, file);
     await runTransaction(db, async (transaction) => {
       if (!(await checkNewScan(transaction, userId, upload, receivedAt))) return;
       await transaction.insert(scans).values({
@@ -56,12 +61,18 @@ export async function uploadScan(
         status: 'analysing',
         usageMonth: getUsageMonth(receivedAt),
       });
+      await unmarkMedia(transaction, mediaPath);
       await jobQueue.enqueue(transaction, 'analyse-scan', upload.id);
       isInserted = true;
     });
+  } catch (error) {
+    // saveMedia() recreates the directory of an account that was deleted during the upload.
+    const isAccountDeleted = error instanceof ApiError && error.code === 'unauthorised';
+    if (isAccountDeleted) await mediaStorage.deleteUserMedia(userId);
+    throw error;
   } finally {
     // An error from the commit itself keeps the file, because that commit may have succeeded.
-    if (!isInserted) await mediaStorage.deleteMedia(mediaPath);
+    if (!isInserted) await deleteUnreferencedMedia(dependencies, [mediaPath]);
   }
 
   jobQueue.wakeWorker('analyse-scan');
