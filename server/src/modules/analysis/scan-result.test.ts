@@ -39,6 +39,15 @@ it('raises safetyRisk from safe to caution when an action item is replace_now', 
   expect(result.safetyRisk).toBe('caution');
 });
 
+it.each(['safe', 'caution'])(
+  'raises safetyRisk from %s to unsafe when procedureId is damaged_battery',
+  (safetyRisk) => {
+    const result = buildResultWith({ safetyRisk, procedureId: 'damaged_battery' });
+
+    expect(result).toMatchObject({ safetyRisk: 'unsafe', highestUrgency: 'replace_now' });
+  },
+);
+
 it("replaces the model's safetySummary when safetyRisk is raised", () => {
   expect(buildResultWith({ wearScore: 70 }).safetySummary).toContain('Ride gently');
 });

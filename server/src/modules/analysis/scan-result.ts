@@ -12,9 +12,15 @@ const MAX_LIST_LENGTH = 8;
 
 const RAISED_RISK_SUMMARY =
   'This needs attention soon. Ride gently and keep trips short until it has been dealt with.';
+const DAMAGED_BATTERY_SUMMARY =
+  'A damaged battery can catch fire. Do not ride with it or charge it.';
 const REPAIR_ACTION_ITEM = {
   text: 'Repair this, or have a bike shop check it, before you rely on the bike again.',
   urgency: 'service_soon',
+} as const;
+const DAMAGED_BATTERY_ACTION_ITEM = {
+  text: 'Stop using the battery and have a dealer replace it. The guide says how to stay safe until then.',
+  urgency: 'replace_now',
 } as const;
 
 type ActionItems = Diagnosis['actionItems'];
@@ -47,6 +53,16 @@ function requireRepair(actionItems: ActionItems): ActionItems {
 
 /** Resolves each contradiction in a diagnosis in favour of its more cautious statement. */
 function applySafetyOverride(diagnosis: Diagnosis): Diagnosis {
+  if (diagnosis.procedureId === 'damaged_battery' && diagnosis.safetyRisk !== 'unsafe') {
+    const actionItems = [DAMAGED_BATTERY_ACTION_ITEM];
+    return {
+      ...diagnosis,
+      actionItems,
+      safetyRisk: 'unsafe',
+      safetySummary: DAMAGED_BATTERY_SUMMARY,
+    };
+  }
+
   const needsRepair =
     getWearLevel(diagnosis.wearScore) === 'danger' ||
     diagnosis.safetyRisk === 'unsafe' ||

@@ -2,7 +2,7 @@ import type { GuideInput } from './guides.types.js';
 import type { ProcedureId } from './procedures/procedure.types.js';
 
 const HAZARD_WARNING =
-  'If the battery is hot, swollen, hissing or smoking, do not touch it: keep away and call the fire service.';
+  'If the battery is hot, swollen, leaking, hissing or smoking, do not touch it: keep away and call the fire service.';
 const REMOVAL_WARNING = 'Otherwise, switch off the bike and remove the battery before you start.';
 const REFIT_NOTE = 'Refit it only when it is time to ride.';
 

@@ -86,4 +86,26 @@ describe('selectProcedure', () => {
 
     expect(procedure.id).toBe('damaged_battery');
   });
+
+  it('overrides the model selection for an unsafe swollen battery', () => {
+    const issues = [{ title: 'Swollen battery case', explanation: 'The case bulges.' }];
+    const input = createGuideInput({
+      component: 'other',
+      safetyRisk: 'unsafe',
+      procedureId: 'general_inspection',
+      issues,
+    });
+
+    expect(selectProcedure(input).id).toBe('damaged_battery');
+  });
+
+  it.each(['Cracked battery mount', 'No battery damage'])(
+    'does not treat "%s" as a damaged battery',
+    (title) => {
+      const issues = [{ title, explanation: 'Seen in the photo.' }];
+      const input = createGuideInput({ component: 'other', safetyRisk: 'unsafe', issues });
+
+      expect(selectProcedure(input).id).toBe('general_inspection');
+    },
+  );
 });

@@ -69,6 +69,8 @@ const CANDIDATES_BY_COMPONENT: Record<Component, ProcedureCandidates> = {
   },
 };
 
+/** Excludes a title that reports no damage, or concerns only a part that holds the battery. */
+const BATTERY_TITLE_PATTERN = /^(?!no ).*batter(?!y (?:mount|holder|rack|cover|lock))/i;
 const BATTERY_DAMAGE_PATTERN =
   /swollen|swell|bulg|leak|smok|hiss|scorch|burn|melt|crack|damage|overheat/i;
 
@@ -87,7 +89,9 @@ export function listApplicableProcedures(part: ScannedPart): Procedure[] {
 
 function hasBatteryDamage({ wearLevel, safetyRisk, issues }: GuideInput): boolean {
   if (wearLevel !== 'danger' && safetyRisk !== 'unsafe') return false;
-  return issues.some(({ title }) => /batter/i.test(title) && BATTERY_DAMAGE_PATTERN.test(title));
+  return issues.some(
+    ({ title }) => BATTERY_TITLE_PATTERN.test(title) && BATTERY_DAMAGE_PATTERN.test(title),
+  );
 }
 
 function needsReplacement({ wearLevel, safetyRisk, actionItems }: GuideInput): boolean {
@@ -100,9 +104,11 @@ function needsReplacement({ wearLevel, safetyRisk, actionItems }: GuideInput): b
 
 /** The model's selection where it fits the component and bike, else the default for the result. */
 export function selectProcedure(input: GuideInput): Procedure {
+  // Checked first, because every other procedure ends with a test ride.
+  if (hasBatteryDamage(input)) return PROCEDURES.damaged_battery;
+
   const modelSelection = listApplicableProcedures(input).find(({ id }) => id === input.procedureId);
   if (modelSelection) return modelSelection;
-  if (hasBatteryDamage(input)) return PROCEDURES.damaged_battery;
 
   const { maintenance, replacement } = CANDIDATES_BY_COMPONENT[input.component];
   const defaultIds = needsReplacement(input) ? [...replacement, ...maintenance] : maintenance;

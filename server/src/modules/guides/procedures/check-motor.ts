@@ -56,9 +56,10 @@ export const checkMotor: Procedure = {
     },
     {
       instruction:
-        'Final test: away from traffic, ride slowly without assistance, then on its lowest level.',
+        'Final test: if you found no fault, ride slowly away from traffic, first without assistance, then on its lowest level.',
       tip: 'An even hum is normal, unless it is louder than it used to be.',
-      warning: 'If the motor grinds, jerks, cuts out or smells hot, switch off and go to a dealer.',
+      warning:
+        'Do not ride if the motor has been grinding. If it grinds, jerks, cuts out or smells hot, switch off and go to a dealer.',
     },
   ],
 };

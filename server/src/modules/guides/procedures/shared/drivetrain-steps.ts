@@ -4,7 +4,7 @@ import { SUPPLIES, TOOLS } from './tools.js';
 export const MEASURE_CHAIN_STEP: ProcedureStep = {
   appliesTo: { driveType: 'chain' },
   instruction: 'Measure the chain for wear.',
-  tip: 'Replace it at 0.5% with 11 or more cogs, or 0.75% with 9 or 10. By ruler, 12 full links are 304.8 mm when new and worn at 306.4 mm.',
+  tip: 'Replace it at 0.5% with 11 or more cogs, or 0.75% with 5 to 10. By ruler, 12 full links are 304.8 mm when new and worn at 306.4 mm.',
   tools: [TOOLS.chainChecker],
 };
 
