@@ -61,7 +61,6 @@ describe('containsTechnicalFigure', () => {
     'Check again in two or three weeks.',
     'Repeat 3-4 times.',
     'Check it again after 500 km.',
-    'Use the figure in step 4.',
     'The lever must not reach the bar.',
     'Hold the handlebar.',
     'Tighten it to the torque in the manual.',
@@ -70,4 +69,11 @@ describe('containsTechnicalFigure', () => {
   ])('finds no figure in "%s"', (text) => {
     expect(containsTechnicalFigure(text)).toBe(false);
   });
+
+  it.each(['Your GSD S10 needs a new chain.', 'Check all six bolts.', 'Use the figure in step 4.'])(
+    'treats the number in "%s" as a figure',
+    (text) => {
+      expect(containsTechnicalFigure(text)).toBe(true);
+    },
+  );
 });

@@ -6,7 +6,7 @@ const NUMBER = `(?:\\d+(?:[.,]\\d+)?|${NUMBER_WORD})`;
 
 /** A number that counts something other than a torque, size or pressure. */
 const HARMLESS_QUANTITY_PATTERN = new RegExp(
-  `\\bsteps? ${NUMBER}\\b|\\b(?:${NUMBER} ?(?:-|–|to|or) ?)?${NUMBER}[ -]?` +
+  `\\b(?:${NUMBER} ?(?:-|–|to|or) ?)?${NUMBER}[ -]?` +
     '(?:second|minute|hour|day|week|month|year|time|ride|stop|km|kilomet(?:re|er)|mile)s?\\b',
   'g',
 );

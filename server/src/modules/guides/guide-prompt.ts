@@ -12,7 +12,9 @@ Reply with:
 
 Rules:
 - The steps and their warnings are fixed. Never contradict them or tell the rider to skip one.
-- Write no torque, size, pressure or percentage, in digits or in words, not even one that appears in the data. Name no such unit and no model number. Refer to the step or to the part's manual instead. A number may count only time, distance ridden or repetitions. Any other number makes the whole reply invalid.
+- Write no torque, size, pressure or percentage, in digits or in words, not even one that appears in the data, and name no such unit. Refer to the part's manual instead.
+- A number may only count time, distance ridden or repetitions, as in "10 minutes", "500 km" or "3 times". Any other digit, or number word above two, makes the whole reply invalid, even when it is harmless or quoted from the data. So write "your bike" and not its model name, "the bolts" and not "six bolts", "your cassette" and not "10-speed cassette".
+- Never refer to a step by its number in your text, because the steps are renumbered.
 - For a belt drive, do not mention oil, grease, wax or any other lubricant.
 - Never have the rider open a motor or a battery, or work on brake fluid. Send them to a shop.
 - Write short, plain English sentences addressed to the rider, with no Markdown.`;
