@@ -13,11 +13,12 @@ export const clientTimestampSchema = z.iso
   .refine((value) => Date.parse(value) >= 0, 'Must not be before 1970')
   .transform((value) => new Date(Math.min(Date.parse(value), Date.now())));
 
-/** Trimmed text. PostgreSQL cannot store NUL. */
+/** Trimmed text. Form encoding turns a line break into CRLF, and PostgreSQL cannot store NUL. */
 export function createTextSchema(maxLength: number): z.ZodString {
   return z
     .string()
     .trim()
+    .overwrite((text) => text.replaceAll('\r\n', '\n'))
     .max(maxLength)
     .refine((text) => !text.includes('\0'), 'Must not contain NUL characters');
 }

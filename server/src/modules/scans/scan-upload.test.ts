@@ -44,7 +44,28 @@ describe('an accepted upload', () => {
     });
   });
 
-  it('keeps a createdAt in the past', async () => {
+  it('counts and stores a CRLF in note as one line feed', async () => {
+    const user = await createTestUser();
+    const lines = ['a'.repeat(250), 'b'.repeat(249)];
+
+    const response = await uploadScan(user, { note: lines.join('\r\n') }).expect(202);
+
+    expect(response.body.note).toBe(lines.join('\n'));
+  });
+
+  it('accepts id and bikeId in upper case', async () => {
+    const user = await createTestUser();
+    const id = randomUUID();
+
+    const response = await uploadScan(user, {
+      id: id.toUpperCase(),
+      bikeId: user.bikeId.toUpperCase(),
+    });
+
+    expect(response.body).toMatchObject({ id, bikeId: user.bikeId });
+  });
+
+  it('converts a createdAt with a time zone offset to UTC', async () => {
     const user = await createTestUser();
 
     const response = await uploadScan(user, { createdAt: '2024-05-01T12:00:00+02:00' });

@@ -19,14 +19,16 @@ async function resolveReferences(
   userId: string,
   { bikeId, scanId }: ServiceRecordInput,
 ): Promise<Pick<ServiceRecord, 'bikeId' | 'scanId'>> {
-  await getBike(db, userId, bikeId);
-  if (!scanId) return { bikeId, scanId: null };
+  if (scanId) {
+    const [scanReferences] = await db
+      .select({ bikeId: scans.bikeId, scanId: scans.id })
+      .from(scans)
+      .where(and(eq(scans.id, scanId), eq(scans.userId, userId)));
+    if (scanReferences) return scanReferences;
+  }
 
-  const [scanReferences] = await db
-    .select({ bikeId: scans.bikeId, scanId: scans.id })
-    .from(scans)
-    .where(and(eq(scans.id, scanId), eq(scans.userId, userId)));
-  return scanReferences ?? { bikeId, scanId: null };
+  await getBike(db, userId, bikeId);
+  return { bikeId, scanId: null };
 }
 
 export async function listServiceRecords(db: Queryable, userId: string): Promise<ServiceRecord[]> {

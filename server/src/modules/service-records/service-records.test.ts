@@ -101,6 +101,18 @@ describe('POST /service-records', () => {
     expect(response.body.bikeId).toBe(bikeId);
   });
 
+  it('stores a record whose scan was moved before its bike was deleted', async () => {
+    const user = await createTestUser();
+    const scan = await analyseScan(user);
+    const bikeId = await createTestBike(user);
+    await user.api.patch(`/scans/${scan.id}`).send({ bikeId }).expect(200);
+    await user.api.delete(`/bikes/${user.bikeId}`).expect(204);
+
+    const response = await postRecord(user, { scanId: scan.id }).expect(201);
+
+    expect(response.body.bikeId).toBe(bikeId);
+  });
+
   it("returns 404 for another user's bike", async () => {
     const otherUser = await createTestUser();
 
