@@ -18,7 +18,7 @@ export function replaceDatabaseName(databaseUrl: string, databaseName: string): 
 }
 
 /** Connects to the `postgres` database of the same server, which always exists. */
-export async function useMaintenanceDatabase(
+export async function runOnMaintenanceDatabase(
   databaseUrl: string,
   callback: (db: Database) => Promise<unknown>,
 ): Promise<void> {
@@ -35,7 +35,7 @@ export async function createDatabase(
   templateName = 'template1',
 ): Promise<void> {
   const name = sql.identifier(getDatabaseName(databaseUrl));
-  await useMaintenanceDatabase(databaseUrl, (db) =>
+  await runOnMaintenanceDatabase(databaseUrl, (db) =>
     db.execute(sql`create database ${name} template ${sql.identifier(templateName)}`),
   );
 }
@@ -55,5 +55,5 @@ export async function createDatabaseIfAbsent(databaseUrl: string): Promise<void>
 
 export async function dropDatabase(databaseUrl: string): Promise<void> {
   const name = sql.identifier(getDatabaseName(databaseUrl));
-  await useMaintenanceDatabase(databaseUrl, (db) => db.execute(sql`drop database ${name}`));
+  await runOnMaintenanceDatabase(databaseUrl, (db) => db.execute(sql`drop database ${name}`));
 }

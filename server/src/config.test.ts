@@ -12,26 +12,27 @@ const REQUIRED_VARIABLES = {
   MODEL_NAME: 'test-model',
 };
 
-function parseWith(variables: Record<string, string | undefined>) {
+function parseVariables(variables: Record<string, string | undefined>) {
   return parseConfig(productionConfigSchema, { ...REQUIRED_VARIABLES, ...variables });
 }
 
 it.each(Object.keys(REQUIRED_VARIABLES))('names %s when it is missing', (name) => {
-  expect(() => parseWith({ [name]: undefined })).toThrow(`${name} is not set`);
+  expect(() => parseVariables({ [name]: undefined })).toThrow(`${name} is not set`);
 });
 
 it('treats a blank MODEL_BASE_URL as missing', () => {
-  expect(() => parseWith({ MODEL_BASE_URL: ' ' })).toThrow('MODEL_BASE_URL is not set');
+  expect(() => parseVariables({ MODEL_BASE_URL: ' ' })).toThrow('MODEL_BASE_URL is not set');
 });
 
 it('names an invalid variable without its value', () => {
-  const parse = () => parseWith({ DATABASE_URL: 'mysql://wearline:secret@localhost/wearline' });
+  const parse = () =>
+    parseVariables({ DATABASE_URL: 'mysql://wearline:secret@localhost/wearline' });
 
   expect(parse).toThrow(/^DATABASE_URL is invalid(?!.*secret)/);
 });
 
 it('removes a trailing slash from PUBLIC_URL', () => {
-  expect(parseWith({ PUBLIC_URL: 'https://api.wearline.test/' }).PUBLIC_URL).toBe(
+  expect(parseVariables({ PUBLIC_URL: 'https://api.wearline.test/' }).PUBLIC_URL).toBe(
     'https://api.wearline.test',
   );
 });
@@ -40,9 +41,9 @@ it.each([
   ['2', 2],
   ['loopback', 'loopback'],
 ])('parses TRUST_PROXY=%s', (value, expected) => {
-  expect(parseWith({ TRUST_PROXY: value }).TRUST_PROXY).toBe(expected);
+  expect(parseVariables({ TRUST_PROXY: value }).TRUST_PROXY).toBe(expected);
 });
 
 it('refuses TRUST_PROXY=true, which would trust an address that the client chooses', () => {
-  expect(() => parseWith({ TRUST_PROXY: 'true' })).toThrow('TRUST_PROXY is invalid');
+  expect(() => parseVariables({ TRUST_PROXY: 'true' })).toThrow('TRUST_PROXY is invalid');
 });

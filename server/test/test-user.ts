@@ -17,6 +17,14 @@ export function createTestEmail() {
   return `${randomUUID()}@example.com`;
 }
 
+export function signUp(email: string, password = TEST_PASSWORD) {
+  return createApiClient().post('/auth/signup').send({ email, password });
+}
+
+export function logIn(email: string, password = TEST_PASSWORD) {
+  return createApiClient().post('/auth/login').send({ email, password });
+}
+
 export async function setProExpiry(userId: string, proExpiresAt: Date | null) {
   await testServer.db.update(users).set({ proExpiresAt }).where(eq(users.id, userId));
 }
@@ -24,10 +32,7 @@ export async function setProExpiry(userId: string, proExpiresAt: Date | null) {
 /** Signs up a user with one bike. `api` sends that user's token. */
 export async function createTestUser({ isPro = false, bike = {} } = {}) {
   const email = createTestEmail();
-  const signup = await createApiClient()
-    .post('/auth/signup')
-    .send({ email, password: TEST_PASSWORD })
-    .expect(201);
+  const signup = await signUp(email).expect(201);
   const { token, user } = signup.body;
   if (isPro) await setProExpiry(user.id, new Date('2100-01-01'));
 

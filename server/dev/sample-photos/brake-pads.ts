@@ -1,4 +1,4 @@
-import { getNoise, repeat } from './svg.js';
+import { getPseudoRandom, repeatElement } from './svg.js';
 
 const NEW_LINING_THICKNESS = 46;
 const PLATE_THICKNESS = 20;
@@ -10,7 +10,7 @@ const LINING_PATH = `M-172-52Q0-72 172-52Q202-48 204-20L208 76Q208 102 180 98Q0 
 
 /** Stacks copies of a shape upwards, which draws its side wall. */
 function drawExtrusion(path: string, thickness: number, fill: string): string {
-  return repeat(
+  return repeatElement(
     Math.ceil(thickness / 2),
     (index) =>
       `<path d="${path}" transform="translate(0 ${-index * 2})" fill="${fill}" fill-rule="evenodd"/>`,
@@ -18,16 +18,16 @@ function drawExtrusion(path: string, thickness: number, fill: string): string {
 }
 
 function drawGrain(seed: number): string {
-  const x = getNoise(seed) * 416 - 208;
-  const y = getNoise(seed + 0.3) * 170 - 70;
-  const radius = 0.8 + getNoise(seed + 0.6) * 2;
+  const x = getPseudoRandom(seed) * 416 - 208;
+  const y = getPseudoRandom(seed + 0.3) * 170 - 70;
+  const radius = 0.8 + getPseudoRandom(seed + 0.6) * 2;
   return `<circle cx="${x}" cy="${y}" r="${radius}" fill="${seed % 3 ? '#8d8a84' : '#d9a766'}" opacity=".6"/>`;
 }
 
 function drawScoreMark(index: number, wear: number): string {
-  const y = -40 + index * 11 + getNoise(index) * 8;
+  const y = -40 + index * 11 + getPseudoRandom(index) * 8;
   return `<path d="M-215 ${y}Q0 ${y - 40} 215 ${y}" fill="none" stroke="${index % 2 ? '#cfcac0' : '#111'}"
-    stroke-width="${1 + getNoise(index + 0.5) * 3}" opacity="${wear * 0.5}"/>`;
+    stroke-width="${1 + getPseudoRandom(index + 0.5) * 3}" opacity="${wear * 0.5}"/>`;
 }
 
 function drawPad(wear: number): string {
@@ -39,9 +39,9 @@ function drawPad(wear: number): string {
       ${drawExtrusion(LINING_PATH, liningThickness, '#1c1c1d')}
       <g transform="translate(0 ${-liningThickness})"><g clip-path="url(#lining)">
         <path d="${LINING_PATH}" fill="url(#dark-steel)"/>
-        ${repeat(260, drawGrain)}
+        ${repeatElement(260, drawGrain)}
         <ellipse cx="120" cy="40" rx="190" ry="110" fill="url(#bare-metal)" opacity="${Math.max(0, wear * 4 - 2.8)}"/>
-        ${repeat(13, (index) => drawScoreMark(index, wear))}
+        ${repeatElement(13, (index) => drawScoreMark(index, wear))}
       </g></g>
     </g>`;
 }

@@ -1,4 +1,4 @@
-import { drawBolt, repeat, repeatRadially } from './svg.js';
+import { drawBolt, repeatElement, repeatRadially } from './svg.js';
 
 const TOOTH_COUNTS = [42, 36, 31, 27, 23, 19, 16, 13];
 const RADIUS_PER_TOOTH = 10.4;
@@ -13,7 +13,7 @@ function createSprocketPath(toothCount: number, wear: number): string {
     const angle = (2 * Math.PI * toothPosition) / toothCount;
     return `${Math.cos(angle) * (rootRadius + height)} ${Math.sin(angle) * (rootRadius + height)}`;
   };
-  const teeth = repeat(
+  const teeth = repeatElement(
     toothCount,
     (
       index,

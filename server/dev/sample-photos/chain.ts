@@ -1,4 +1,4 @@
-import { getNoise, repeat } from './svg.js';
+import { getPseudoRandom, repeatElement } from './svg.js';
 
 const PITCH = 236;
 const LINK_COUNT = 4;
@@ -14,9 +14,9 @@ function drawPin(x: number): string {
 }
 
 function drawRustSpot(seed: number, wear: number): string {
-  const x = getNoise(seed) * (PITCH + 160) - 80;
-  const y = getNoise(seed + 0.3) * 170 - 75;
-  const radius = 5 + getNoise(seed + 0.6) ** 3 * 46 * wear;
+  const x = getPseudoRandom(seed) * (PITCH + 160) - 80;
+  const y = getPseudoRandom(seed + 0.3) * 170 - 75;
+  const radius = 5 + getPseudoRandom(seed + 0.6) ** 3 * 46 * wear;
   return `<ellipse cx="${x}" cy="${y}" rx="${radius * 1.4}" ry="${radius}" fill="url(#rust-spot)"/>`;
 }
 
@@ -26,7 +26,7 @@ function drawOuterLink(linkIndex: number, wear: number): string {
     <path d="${PLATE_PATH}" fill="url(#steel)"/>
     <g clip-path="url(#plate)">
       <path d="${PLATE_PATH}" fill="url(#rust)" opacity="${Math.max(0, wear * 1.7 - 0.3)}"/>
-      ${repeat(spotCount, (index) => drawRustSpot(linkIndex * 100 + index, wear))}
+      ${repeatElement(spotCount, (index) => drawRustSpot(linkIndex * 100 + index, wear))}
       <path d="${PLATE_PATH}" transform="translate(2 6)" fill="none" stroke="#fff" stroke-width="5" opacity=".4"/>
     </g>
     <path d="${PLATE_PATH}" fill="none" stroke="#191715" stroke-width="5"/>
@@ -41,7 +41,7 @@ function drawInnerLink(wear: number): string {
 }
 
 function repeatLinks(drawLink: (index: number) => string): string {
-  return repeat(
+  return repeatElement(
     LINK_COUNT,
     (index) => `<g transform="translate(${(index * 2 - 3.5) * PITCH})">${drawLink(index)}</g>`,
   );

@@ -1,4 +1,4 @@
-import { drawBolt, getNoise, repeat, repeatRadially } from './svg.js';
+import { drawBolt, getPseudoRandom, repeatElement, repeatRadially } from './svg.js';
 
 const OUTER_RADIUS = 410;
 const INNER_RADIUS = 300;
@@ -10,8 +10,8 @@ const VENT_HOLES = `<circle cy="-384" r="11"/><circle cx="22" cy="-354" r="11"/>
   <circle cx="60" cy="-430" r="30"/>`;
 
 function drawGroove(index: number, wear: number): string {
-  return `<circle r="${INNER_RADIUS + 6 + getNoise(index) * (TRACK_WIDTH - 12)}" fill="none"
-    stroke="${index % 3 ? '#2c2c2e' : '#fff'}" stroke-width="${0.8 + getNoise(index + 0.5) * 3 * wear}"
+  return `<circle r="${INNER_RADIUS + 6 + getPseudoRandom(index) * (TRACK_WIDTH - 12)}" fill="none"
+    stroke="${index % 3 ? '#2c2c2e' : '#fff'}" stroke-width="${0.8 + getPseudoRandom(index + 0.5) * 3 * wear}"
     opacity="${0.15 + wear * 0.45}"/>`;
 }
 
@@ -31,7 +31,7 @@ export function drawRotor(wear: number): string {
         <circle r="${TRACK_RADIUS}" stroke="#a9722f" stroke-width="${TRACK_WIDTH}" opacity=".7"/>
         <circle r="${TRACK_RADIUS}" stroke="#4c4a8c" stroke-width="${TRACK_WIDTH / 2}" opacity=".8"/>
       </g>
-      ${repeat(26, (index) => drawGroove(index, wear))}
+      ${repeatElement(26, (index) => drawGroove(index, wear))}
     </g>
     <circle r="66" fill="url(#dark-steel)" stroke="#111" stroke-width="4"/>
     ${drawBolt(0, 0, 36)}${repeatRadially(6, drawBolt(0, -99, 22))}`;

@@ -6,17 +6,20 @@ const PIXELS_PER_UNIT = 0.75;
 /** Returns SVG elements around the origin, the photo's centre. wear runs from 0 (new) to 1. */
 export type PartDrawing = (wear: number) => string;
 
-export function repeat(count: number, drawElement: (index: number) => string): string {
+export function repeatElement(count: number, drawElement: (index: number) => string): string {
   return Array.from({ length: count }, (_, index) => drawElement(index)).join('');
 }
 
 /** Repeats an element at equal angles around the origin. */
 export function repeatRadially(count: number, element: string): string {
-  return repeat(count, (index) => `<g transform="rotate(${(360 * index) / count})">${element}</g>`);
+  return repeatElement(
+    count,
+    (index) => `<g transform="rotate(${(360 * index) / count})">${element}</g>`,
+  );
 }
 
 /** A value from 0 to 1 that looks random but depends only on the seed. */
-export function getNoise(seed: number): number {
+export function getPseudoRandom(seed: number): number {
   return Math.abs(Math.sin(seed * 12.9898 + 4.1) * 43_758.5453) % 1;
 }
 

@@ -1,4 +1,4 @@
-import { drawBolt, getNoise, repeat, repeatRadially } from './svg.js';
+import { drawBolt, getPseudoRandom, repeatElement, repeatRadially } from './svg.js';
 
 const TREAD_RADIUS = 1100;
 const NEW_KNOB_HEIGHT = 34;
@@ -18,9 +18,9 @@ function drawKnobs(wear: number): string {
 }
 
 function drawCrack(seed: number): string {
-  const angle = getNoise(seed) * 76 - 38;
-  const y = 140 - TREAD_RADIUS + getNoise(seed + 0.3) * 110;
-  return `<path d="M0 ${y}l12 3 9-4 ${8 + getNoise(seed + 0.6) * 26} 3" transform="rotate(${angle})"
+  const angle = getPseudoRandom(seed) * 76 - 38;
+  const y = 140 - TREAD_RADIUS + getPseudoRandom(seed + 0.3) * 110;
+  return `<path d="M0 ${y}l12 3 9-4 ${8 + getPseudoRandom(seed + 0.6) * 26} 3" transform="rotate(${angle})"
     fill="none" stroke="#2b1c0e" stroke-width="2" opacity=".75"/>`;
 }
 
@@ -35,7 +35,7 @@ export function drawTire(wear: number): string {
     ${drawRing(790, 84, '#1a1b1e')}${drawRing(756, 5, '#74787e')}${drawRing(812, 22, '#34363b')}
     ${drawRing(900, 140, '#a87c4c')}${drawRing(935, 60, '#bd9160', 0.7)}${drawRing(846, 32, '#6f4e2c', 0.7)}
     ${drawRing(890, 15, '#eceae4', 1 - wear * 0.5)}${drawRing(832, 6, '#0c0c0d')}
-    ${repeat(Math.round(110 * wear ** 3), drawCrack)}
+    ${repeatElement(Math.round(110 * wear ** 3), drawCrack)}
     ${drawRing(1032, 136, '#242528')}${drawRing(1070, 50, '#35373b', 0.8)}
     ${drawRing(1084, 26, '#b9a27c', Math.max(0, wear * 3 - 2.2))}
     ${repeatRadially(72, drawKnobs(wear))}

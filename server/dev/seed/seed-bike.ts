@@ -29,7 +29,7 @@ async function backdateResult({ db }: SeedContext, scanId: string, date: Date): 
   await db.update(guides).set({ createdAt: date }).where(eq(guides.scanId, scanId));
 }
 
-/** What the rider did after reading the result. */
+/** Stores the scan's step completions and service record. */
 async function seedFollowUp(
   context: SeedContext,
   scanId: string,

@@ -1,7 +1,13 @@
 import { eq } from 'drizzle-orm';
 import { beforeAll, describe, expect, it } from 'vitest';
 import { scans, users } from '../../src/db/schema/index.js';
-import { createApiClient, fakeModel, setUpTestServer, testServer } from '../../test/index.js';
+import {
+  createApiClient,
+  fakeModel,
+  logIn,
+  setUpTestServer,
+  testServer,
+} from '../../test/index.js';
 import { FREE_ACCOUNT, PRO_ACCOUNT, type TestAccount } from '../test-accounts.js';
 import { seedDatabase } from './seed.js';
 
@@ -17,13 +23,13 @@ beforeAll(async () => {
   ];
 });
 
-async function logIn({ email, password }: TestAccount) {
-  const login = await createApiClient().post('/auth/login').send({ email, password }).expect(200);
+async function createAccountClient({ email, password }: TestAccount) {
+  const login = await logIn(email, password).expect(200);
   return { user: login.body.user, api: createApiClient(login.body.token) };
 }
 
 async function listProScanDetails() {
-  const { api } = await logIn(PRO_ACCOUNT);
+  const { api } = await createAccountClient(PRO_ACCOUNT);
   const page = await api.get('/scans').query({ limit: 500 }).expect(200);
   const details = [];
   for (const { id } of page.body.items) details.push((await api.get(`/scans/${id}`)).body);
@@ -36,13 +42,13 @@ describe('seedDatabase', () => {
   });
 
   it('creates a free account with its whole quota', async () => {
-    const { user } = await logIn(FREE_ACCOUNT);
+    const { user } = await createAccountClient(FREE_ACCOUNT);
 
     expect(user).toMatchObject({ isPro: false, usage: { scansUsed: 0 } });
   });
 
   it('creates a Pro account whose first bike is Commuter', async () => {
-    const { user, api } = await logIn(PRO_ACCOUNT);
+    const { user, api } = await createAccountClient(PRO_ACCOUNT);
 
     const bikes = await api.get('/bikes');
 
@@ -83,6 +89,6 @@ describe('seedDatabase', () => {
 
     await seedDatabase(testServer);
 
-    expect((await logIn(FREE_ACCOUNT)).user.hasPassword).toBe(true);
+    expect((await createAccountClient(FREE_ACCOUNT)).user.hasPassword).toBe(true);
   });
 });

@@ -1,6 +1,6 @@
 import { sql } from 'drizzle-orm';
 import { afterEach, expect, it, vi } from 'vitest';
-import { getDatabaseName, useMaintenanceDatabase } from '../../dev/databases.js';
+import { getDatabaseName, runOnMaintenanceDatabase } from '../../dev/databases.js';
 import { runTransaction } from '../../src/db/client.js';
 import { lockUser } from '../../src/modules/account/users.js';
 import {
@@ -25,7 +25,7 @@ setUpTestServer({ variables: { MODEL_TIMEOUT_MS: '8000' } });
 async function setConnectionsAllowed(isAllowed: boolean) {
   const { DATABASE_URL } = testServer.config;
   const name = sql.identifier(getDatabaseName(DATABASE_URL));
-  await useMaintenanceDatabase(DATABASE_URL, (db) =>
+  await runOnMaintenanceDatabase(DATABASE_URL, (db) =>
     db.execute(sql`alter database ${name} allow_connections ${sql.raw(`${isAllowed}`)}`),
   );
 }
@@ -34,7 +34,7 @@ async function setConnectionsAllowed(isAllowed: boolean) {
 async function beginOutage() {
   const { DATABASE_URL } = testServer.config;
   await setConnectionsAllowed(false);
-  await useMaintenanceDatabase(DATABASE_URL, (db) =>
+  await runOnMaintenanceDatabase(DATABASE_URL, (db) =>
     waitUntil(async () => {
       const { rowCount } = await db.execute(sql`
         select pg_terminate_backend(pid) from pg_stat_activity

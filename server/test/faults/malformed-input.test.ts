@@ -3,6 +3,7 @@ import { beforeEach, expect, it } from 'vitest';
 import { rateLimits } from '../../src/db/schema/index.js';
 import { setUpTestServer, TEST_PHOTO, testServer, uploadScan } from '../index.js';
 import { createUserWithResources, OPERATIONS } from '../operations.js';
+import { TEST_SOUNDS } from '../test-sounds.js';
 
 const SEED = 20_270_110;
 const RUNS_PER_OPERATION = 60;
@@ -131,5 +132,13 @@ it('POST /scans returns no 500 for a JPEG with any byte changed', async () => {
     const media = Buffer.from(TEST_PHOTO);
     media[byteIndex % media.length] = byte;
     return uploadScan(user, { media });
+  });
+});
+
+it('POST /scans returns no 500 for an m4a file with any header byte changed', async () => {
+  await expectNoInternalError(fc.nat(255), (byteIndex, byte) => {
+    const media = Buffer.from(TEST_SOUNDS.quietRoom);
+    media[byteIndex % media.indexOf('mdat')] = byte;
+    return uploadScan(user, { kind: 'audio', component: 'brakes', media });
   });
 });

@@ -28,7 +28,7 @@ const VALID_REPLY_JSON = JSON.stringify({
 
 setUpTestServer();
 
-describe('a model that keeps failing', () => {
+describe('a model that fails on every attempt', () => {
   it.each([
     ['answers 401', respondWithStatus(401), 'model_unavailable', 1],
     ['answers 402', respondWithStatus(402), 'model_unavailable', 1],
@@ -117,7 +117,7 @@ describe('a model that fails once', () => {
   });
 });
 
-describe('a valid reply in an untidy form', () => {
+describe('a valid reply with extra content', () => {
   it.each([
     ['a code fence', `Here it is:\n\`\`\`json\n${VALID_REPLY_JSON}\n\`\`\``],
     ['reasoning with braces', `<think>Perhaps {rust}?</think>${VALID_REPLY_JSON}`],

@@ -3,12 +3,13 @@ import { readdir } from 'node:fs/promises';
 import { describe, expect, it, vi } from 'vitest';
 import {
   analyseScan,
-  createApiClient,
   createTestUser,
   fakeModel,
   listMediaFiles,
+  logIn,
   requestLinkToken,
   setUpTestServer,
+  signUp,
   startScan,
   submitFakeReceipt,
   TEST_PASSWORD,
@@ -41,7 +42,7 @@ async function createUserWithData(): Promise<TestUser> {
   const scan = await analyseScan(user);
   await waitForJobs();
   await requestLinkToken(email);
-  await createApiClient().post('/auth/login').send({ email, password: 'wrong' }).expect(401);
+  await logIn(email, 'wrong').expect(401);
   await api
     .put('/account/password')
     .send({ currentPassword: 'wrong', newPassword: TEST_PASSWORD })
@@ -149,9 +150,6 @@ describe('DELETE /account', () => {
 
     await api.delete('/account').expect(204);
 
-    await createApiClient()
-      .post('/auth/signup')
-      .send({ email, password: TEST_PASSWORD })
-      .expect(201);
+    await signUp(email).expect(201);
   });
 });

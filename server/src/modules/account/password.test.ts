@@ -3,6 +3,7 @@ import {
   createApiClient,
   createTestEmail,
   createTestUser,
+  logIn,
   setSystemTime,
   setUpTestServer,
   signInWithLink,
@@ -15,10 +16,6 @@ setUpTestServer();
 
 function setPassword({ api }, currentPassword?: string, newPassword = NEW_PASSWORD) {
   return api.put('/account/password').send({ currentPassword, newPassword });
-}
-
-function logIn(email: string, password: string) {
-  return createApiClient().post('/auth/login').send({ email, password });
 }
 
 describe('PUT /account/password', () => {

@@ -20,7 +20,7 @@ const diagnosisSchema = z.object({
   procedureId: z.string().nullish(),
 });
 
-/** Models write fields in this order, so the observations come before the verdict. */
+/** Models write fields in this order, so issues come before wearScore and safetyRisk. */
 export const diagnosisReplySchema = z.object({
   recognised: z.boolean(),
   unrecognisedReason: z.string().trim().nullable(),

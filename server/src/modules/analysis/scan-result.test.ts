@@ -1,7 +1,7 @@
 import { expect, it } from 'vitest';
 import { buildScanResult } from './scan-result.js';
 
-function buildResultWith(overrides: object) {
+function buildResult(overrides: object) {
   return buildScanResult({
     wearScore: 20,
     safetyRisk: 'safe',
@@ -20,19 +20,19 @@ it.each([
   [70, 'danger'],
   [100, 'danger'],
 ])('maps wearScore %i to wearLevel %s', (wearScore, wearLevel) => {
-  expect(buildResultWith({ wearScore }).wearLevel).toBe(wearLevel);
+  expect(buildResult({ wearScore }).wearLevel).toBe(wearLevel);
 });
 
 it('keeps safetyRisk safe below the danger score', () => {
-  expect(buildResultWith({ wearScore: 69 }).safetyRisk).toBe('safe');
+  expect(buildResult({ wearScore: 69 }).safetyRisk).toBe('safe');
 });
 
 it('keeps safetyRisk unsafe at any score', () => {
-  expect(buildResultWith({ wearScore: 5, safetyRisk: 'unsafe' }).safetyRisk).toBe('unsafe');
+  expect(buildResult({ wearScore: 5, safetyRisk: 'unsafe' }).safetyRisk).toBe('unsafe');
 });
 
 it('raises safetyRisk from safe to caution when an action item is replace_now', () => {
-  const result = buildResultWith({
+  const result = buildResult({
     actionItems: [{ text: 'Replace it.', urgency: 'replace_now' }],
   });
 
@@ -42,18 +42,18 @@ it('raises safetyRisk from safe to caution when an action item is replace_now', 
 it.each(['safe', 'caution'])(
   'raises safetyRisk from %s to unsafe when procedureId is damaged_battery',
   (safetyRisk) => {
-    const result = buildResultWith({ safetyRisk, procedureId: 'damaged_battery' });
+    const result = buildResult({ safetyRisk, procedureId: 'damaged_battery' });
 
     expect(result).toMatchObject({ safetyRisk: 'unsafe', highestUrgency: 'replace_now' });
   },
 );
 
 it("replaces the model's safetySummary when safetyRisk is raised", () => {
-  expect(buildResultWith({ wearScore: 70 }).safetySummary).toContain('Ride gently');
+  expect(buildResult({ wearScore: 70 }).safetySummary).toContain('Ride gently');
 });
 
 it('replaces advice to keep riding with a repair when safetyRisk is unsafe', () => {
-  const { actionItems } = buildResultWith({ safetyRisk: 'unsafe' });
+  const { actionItems } = buildResult({ safetyRisk: 'unsafe' });
 
   expect(actionItems.map((item) => item.urgency)).toEqual(['service_soon']);
 });
@@ -61,11 +61,11 @@ it('replaces advice to keep riding with a repair when safetyRisk is unsafe', () 
 it('adds no action item when the model already asks for a repair', () => {
   const actionItems = [{ text: 'Replace it.', urgency: 'replace_now' }];
 
-  expect(buildResultWith({ wearScore: 90, actionItems }).actionItems).toEqual(actionItems);
+  expect(buildResult({ wearScore: 90, actionItems }).actionItems).toEqual(actionItems);
 });
 
 it('truncates the headline to 80 code points', () => {
   const issues = [{ title: '🚲'.repeat(90), explanation: 'Seen.', confidence: 'low' }];
 
-  expect(buildResultWith({ issues }).headline).toBe(`${'🚲'.repeat(79)}…`);
+  expect(buildResult({ issues }).headline).toBe(`${'🚲'.repeat(79)}…`);
 });

@@ -71,7 +71,7 @@ function applySafetyOverride(diagnosis: Diagnosis): Diagnosis {
 
   const actionItems = requireRepair(diagnosis.actionItems);
   if (diagnosis.safetyRisk !== 'safe') return { ...diagnosis, actionItems };
-  // The model's summary argues for "safe", so it cannot stay beside "caution".
+  // The model's safetySummary explains "safe", which would contradict "caution".
   return { ...diagnosis, actionItems, safetyRisk: 'caution', safetySummary: RAISED_RISK_SUMMARY };
 }
 

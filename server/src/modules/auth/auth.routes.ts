@@ -26,7 +26,7 @@ function getClientAddress(request: Request): string {
 export function createAuthRouter(dependencies: Dependencies): Router {
   const router = Router();
 
-  // Registered before the rate limit, which must never keep a session alive.
+  // Registered before the rate limit, so that a 429 never prevents a logout.
   router.post('/auth/logout', async (request, response) => {
     await deleteSession(dependencies.db, request.auth.session.tokenHash);
     response.status(204).end();

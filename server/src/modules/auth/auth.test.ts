@@ -4,9 +4,10 @@ import {
   createApiClient,
   createTestEmail,
   createTestUser,
+  logIn,
   setSystemTime,
   setUpTestServer,
-  TEST_PASSWORD,
+  signUp,
   testServer,
 } from '../../../test/index.js';
 import { sessions, users } from '../../db/schema/index.js';
@@ -15,14 +16,6 @@ const MINUTE_MS = 60_000;
 const DAY_MS = 24 * 60 * MINUTE_MS;
 
 setUpTestServer({ variables: { TRUST_PROXY: '1' } });
-
-function signUp(email: string, password = TEST_PASSWORD) {
-  return createApiClient().post('/auth/signup').send({ email, password });
-}
-
-function logIn(email: string, password = TEST_PASSWORD) {
-  return createApiClient().post('/auth/login').send({ email, password });
-}
 
 async function failLogins(email: string, attemptCount: number) {
   await Promise.all(

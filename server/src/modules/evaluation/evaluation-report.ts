@@ -1,5 +1,6 @@
 import type { EvaluationOutcome, PhotoEvaluation } from './evaluate-photo.js';
 import { type Label, LABELS } from './labelled-photos.js';
+import { getPercentile } from './percentile.js';
 
 const COLUMN_WIDTH = 14;
 const ERROR_OUTCOMES: EvaluationOutcome[] = [
@@ -42,15 +43,11 @@ function formatConfusionMatrix(evaluations: LabelledEvaluation[]): string[] {
 }
 
 function formatLatency(evaluations: LabelledEvaluation[]): string {
-  const latenciesMs = evaluations
-    .flatMap(({ latencyMs }) => latencyMs ?? [])
-    .sort((first, second) => first - second);
+  const latenciesMs = evaluations.flatMap(({ latencyMs }) => latencyMs ?? []);
   if (latenciesMs.length === 0) return 'not measured';
 
-  const formatPercentile = (percent: number): string => {
-    const latencyMs = latenciesMs[Math.ceil((percent * latenciesMs.length) / 100) - 1] ?? 0;
-    return `${(latencyMs / 1000).toFixed(1)} s`;
-  };
+  const formatPercentile = (percent: number): string =>
+    `${(getPercentile(latenciesMs, percent) / 1000).toFixed(1)} s`;
   return `median ${formatPercentile(50)}, p95 ${formatPercentile(95)}, maximum ${formatPercentile(100)}`;
 }
 

@@ -10,7 +10,7 @@ export type Label = (typeof LABELS)[number];
 const LAYOUT = `<component>/<${LABELS.join('|')}>/*.jpg`;
 const PHOTO_EXTENSION_PATTERN = /\.(jpe?g|png|webp|heic)$/i;
 
-export interface LabelledPhoto {
+interface LabelledPhoto {
   relativePath: string;
   component: PhotoComponent;
   label: Label;

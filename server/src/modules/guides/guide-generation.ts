@@ -15,7 +15,7 @@ export async function tryDraftGuide(
   input: GuideInput,
 ): Promise<GuideDraft | undefined> {
   const reference = buildReferenceGuide(input);
-  // There is no safe repair to tailor, and any added advice could put the rider next to a fire.
+  // This procedure has no repair to personalise, and unchecked advice on it is a fire risk.
   if (reference.procedureId === 'damaged_battery') return reference;
 
   try {

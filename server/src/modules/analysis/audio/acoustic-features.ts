@@ -9,7 +9,7 @@ const ENVELOPE_LENGTH = 48;
 /** Compared with the loudest segment of the envelope. */
 const NEAR_SILENCE_DBFS = -55;
 
-function roundTo(value: number, decimalPlaces: number): number {
+function roundDecimal(value: number, decimalPlaces: number): number {
   return Number(value.toFixed(decimalPlaces));
 }
 
@@ -31,11 +31,11 @@ export function computeAcousticFeatures(signal: Signal): AcousticFeatures {
   const peakRms = Math.max(...rmsEnvelope);
 
   return {
-    levelDbfs: roundTo(convertToDbfs(getRms(signal.samples)), 1),
+    levelDbfs: roundDecimal(convertToDbfs(getRms(signal.samples)), 1),
     soundPattern: getSoundPattern(impulseRateHz, clickDetection.isImpulsive, dominantFrequencyHz),
-    impulseRateHz: impulseRateHz === null ? null : roundTo(impulseRateHz, 3),
+    impulseRateHz: impulseRateHz === null ? null : roundDecimal(impulseRateHz, 3),
     dominantFrequencyHz: dominantFrequencyHz === null ? null : Math.round(dominantFrequencyHz),
-    envelope: rmsEnvelope.map((rms) => (peakRms === 0 ? 0 : roundTo(rms / peakRms, 2))),
+    envelope: rmsEnvelope.map((rms) => (peakRms === 0 ? 0 : roundDecimal(rms / peakRms, 2))),
   };
 }
 

@@ -35,6 +35,7 @@ export default async function processRecording(upload: Uint8Array): Promise<Proc
   }
 }
 
+/** convertToWav() calls this by name. */
 export async function transcodeToWav(m4a: Uint8Array): Promise<Uint8Array> {
   return encodeWav(await decodeAac(await readM4a(m4a)));
 }

@@ -4,7 +4,7 @@ import { requestDiagnosis } from '../request-diagnosis.js';
 import { isNearSilent } from './acoustic-features.js';
 import { convertToWav } from './audio-pool.js';
 import { selectCandidateCauses } from './candidate-causes.js';
-import { limitUnheardDiagnosis } from './unheard-diagnosis.js';
+import { limitFeatureOnlyDiagnosis } from './feature-only-diagnosis.js';
 
 const NEAR_SILENCE_REASON =
   'The recording is almost silent. Hold the phone closer to the noise, keep the microphone uncovered and record again.';
@@ -21,9 +21,9 @@ const SOUND_INSTRUCTIONS = `You are an experienced e-bike mechanic. A rider has 
 
 Report the 1 to 3 most probable causes as issues, and tie each explanation to what was measured or reported. Choose from the candidates unless the evidence points elsewhere. Turn their checks into action items. A sound does not show wear, so let wearScore express how serious the most probable cause is. If a less probable cause would be unsafe, say how to rule it out before riding.`;
 
-const HEARD_INSTRUCTIONS = `The recording is attached. Trust what you hear over the measurements. It is not recognised if it holds no bicycle sound, such as only speech, music, wind or traffic.`;
+const ATTACHED_AUDIO_INSTRUCTIONS = `The recording is attached. Trust what you hear over the measurements. It is not recognised if it holds no bicycle sound, such as only speech, music, wind or traffic.`;
 
-const UNHEARD_INSTRUCTIONS = `You have not heard the recording, so never write as if you had, and set recognised to true. No cause has high confidence. A brake or motor noise is at least "caution".`;
+const FEATURE_ONLY_INSTRUCTIONS = `You have not heard the recording, so never write as if you had, and set recognised to true. No cause has high confidence. A brake or motor noise is at least "caution".`;
 
 export async function diagnoseAudio(
   modelClient: ModelClient,
@@ -36,7 +36,7 @@ export async function diagnoseAudio(
 
   const wavAudio = modelClient.acceptsAudio ? await convertToWav(subject.media) : undefined;
   const outcome = await requestDiagnosis(modelClient, subject, {
-    instructions: `${SOUND_INSTRUCTIONS}\n\n${wavAudio ? HEARD_INSTRUCTIONS : UNHEARD_INSTRUCTIONS}`,
+    instructions: `${SOUND_INSTRUCTIONS}\n\n${wavAudio ? ATTACHED_AUDIO_INSTRUCTIONS : FEATURE_ONLY_INSTRUCTIONS}`,
     data: {
       noiseCondition: noiseCondition ?? 'unknown',
       acousticFeatures,
@@ -46,5 +46,5 @@ export async function diagnoseAudio(
   });
 
   if (wavAudio || !outcome.recognised) return outcome;
-  return { ...outcome, diagnosis: limitUnheardDiagnosis(outcome.diagnosis, subject.scan) };
+  return { ...outcome, diagnosis: limitFeatureOnlyDiagnosis(outcome.diagnosis, subject.scan) };
 }

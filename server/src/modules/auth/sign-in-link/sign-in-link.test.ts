@@ -5,6 +5,7 @@ import {
   createTestEmail,
   createTestUser,
   fakeMailer,
+  logIn,
   requestLink,
   requestLinkToken,
   setSystemTime,
@@ -207,10 +208,7 @@ describe('POST /auth/link/verify', () => {
     const signIn = await signInWithLink(email);
 
     expect(signIn).toMatchObject({ passwordRevoked: true, user: { hasPassword: false } });
-    await createApiClient()
-      .post('/auth/login')
-      .send({ email, password: TEST_PASSWORD })
-      .expect(401);
+    await logIn(email).expect(401);
   });
 
   it('revokes the other sessions at the first link sign-in', async () => {

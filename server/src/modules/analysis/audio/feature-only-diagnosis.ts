@@ -18,7 +18,7 @@ function isBrakeOrMotorNoise({ component, noiseCondition }: AnalysisSubject['sca
 }
 
 /** Limits what a model may claim from acoustic features alone, without having heard the audio. */
-export function limitUnheardDiagnosis(
+export function limitFeatureOnlyDiagnosis(
   diagnosis: Diagnosis,
   scan: AnalysisSubject['scan'],
 ): Diagnosis {
@@ -28,7 +28,7 @@ export function limitUnheardDiagnosis(
   if (diagnosis.safetyRisk !== 'safe' || !isBrakeOrMotorNoise(scan))
     return { ...diagnosis, issues };
 
-  // The model's summary and its advice to keep riding argue for "safe", so they cannot stay.
+  // The model's safetySummary and keep_riding items would contradict "caution".
   const actionItems = [
     ...diagnosis.actionItems.filter((item) => item.urgency !== 'keep_riding'),
     CHECK_ACTION_ITEM,
