@@ -13,6 +13,8 @@ export interface MeasurementValues {
   limitValue: number;
 }
 
+export type PadMethod = Extract<MeasurementMethod, 'pad_lining' | 'pad_with_plate'>;
+
 export interface LimitPreset {
   label: string;
   description: string;
@@ -20,7 +22,7 @@ export interface LimitPreset {
   /** Set for a rotor, whose thickness when new depends on its maker. */
   nominalValue?: number;
   /** Set for pads, whose limit holds for one method only. */
-  method?: MeasurementMethod;
+  method?: PadMethod;
 }
 
 export interface MeasurementFormValues {
@@ -33,6 +35,8 @@ export interface MeasurementFormValues {
   limitText: string;
   nominalText: string;
   readingText: string;
+  /** How the rider says that `readingText` was measured. Asked only for an ambiguous reading. */
+  readingMethod: PadMethod | null;
 }
 
 export type MeasurementFormErrors = Partial<

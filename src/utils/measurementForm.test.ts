@@ -1,9 +1,5 @@
-import type { MeasuredPart, MeasurementFormValues } from '@/types/measurement';
-import {
-  createMeasurementFormValues,
-  getReadingHint,
-  parseMeasurementForm,
-} from './measurementForm';
+import type { MeasuredPart, MeasurementFormValues, PadMethod } from '@/types/measurement';
+import { createMeasurementFormValues, parseMeasurementForm } from './measurementForm';
 import { CHAIN_LENGTH_RANGE_MM, LIMIT_PRESETS, PLAUSIBLE_RANGES } from './measurementLimits';
 
 function buildValues(
@@ -31,10 +27,10 @@ it('takes both figures of a rotor from the custom fields', () => {
 });
 
 it.each([
-  ['pad_lining', 2],
-  ['pad_with_plate', 4],
-] as const)('scales %s against %d mm', (method, nominalValue) => {
-  const values = buildValues('brake_pads', { method, limitText: '1' });
+  ['pad_lining', 2, '0.8'],
+  ['pad_with_plate', 4, '2.5'],
+] as const)('scales %s against %d mm', (method, nominalValue, limitText) => {
+  const values = buildValues('brake_pads', { method, limitText, readingText: '1' });
 
   expect(parseMeasurementForm(values).measurement).toMatchObject({ nominalValue });
 });
@@ -71,7 +67,13 @@ it.each<[string, MeasuredPart, Partial<MeasurementFormValues>, string]>([
   [
     'a lining limit that includes the plate',
     'brake_pads',
-    { method: 'pad_lining', limitText: '3' },
+    { method: 'pad_lining', limitText: '3', readingText: '1' },
+    'limitText',
+  ],
+  [
+    'a lining limit entered as one with the plate',
+    'brake_pads',
+    { method: 'pad_with_plate', limitText: '0.8' },
     'limitText',
   ],
   ['no new thickness', 'rotor', { limitText: '1.5' }, 'nominalText'],
@@ -88,8 +90,36 @@ it.each<[string, MeasuredPart, Partial<MeasurementFormValues>, string]>([
   });
 });
 
-it('questions a lining reading that probably includes the plate', () => {
-  const values = buildValues('brake_pads', { method: 'pad_lining', readingText: '2.3' });
+describe('a reading against a lining-only limit', () => {
+  function parseLiningReading(readingText: string, readingMethod: PadMethod | null) {
+    const overrides = {
+      method: 'pad_lining',
+      limitText: '0.5',
+      readingText,
+      readingMethod,
+    } as const;
+    return parseMeasurementForm(buildValues('brake_pads', overrides));
+  }
 
-  expect(getReadingHint(values)).toContain('backing plate');
+  it.each(['1.2', '1.8', '3.5'])('is refused at %s mm without a readingMethod', (readingText) => {
+    expect(parseLiningReading(readingText, null)).toEqual({
+      measurement: null,
+      errors: { readingMethod: expect.stringContaining('Say what you measured') },
+    });
+  });
+
+  it('is refused when it includes the plate', () => {
+    expect(parseLiningReading('1.8', 'pad_with_plate')).toEqual({
+      measurement: null,
+      errors: { readingMethod: expect.stringContaining('lining alone') },
+    });
+  });
+
+  it('is accepted when confirmed as lining only', () => {
+    expect(parseLiningReading('1.8', 'pad_lining').measurement?.measuredValue).toBe(1.8);
+  });
+
+  it('needs no readingMethod when it is thinner than a backing plate', () => {
+    expect(parseLiningReading('1.1', null).measurement?.measuredValue).toBe(1.1);
+  });
 });

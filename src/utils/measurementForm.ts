@@ -9,6 +9,8 @@ import type {
 import type { PartFields } from '@/types/part';
 import {
   CHAIN_LENGTH_RANGE_MM,
+  MIN_BACKING_PLATE_MM,
+  MIN_LIMIT_WITH_PLATE_MM,
   NEW_PAD_LINING_MM,
   NEW_PAD_WITH_PLATE_MM,
   PLAUSIBLE_RANGES,
@@ -52,6 +54,7 @@ export function createMeasurementFormValues(
     limitText: '',
     nominalText: '',
     readingText: '',
+    readingMethod: null,
   };
 }
 
@@ -78,6 +81,19 @@ function parseReading(values: MeasurementFormValues): ParsedField {
   return length.value === undefined ? length : { value: calculateElongation(length.value) };
 }
 
+/** A pad that is worn to its backing plate is as thick as a good lining, and would score as one. */
+export function isReadingAmbiguous(values: MeasurementFormValues): boolean {
+  const { value } = parseReading(values);
+  return values.method === 'pad_lining' && value !== undefined && value >= MIN_BACKING_PLATE_MM;
+}
+
+function getReadingMethodError(values: MeasurementFormValues): string | undefined {
+  if (!isReadingAmbiguous(values) || values.readingMethod === 'pad_lining') return undefined;
+  return values.readingMethod === null
+    ? 'Say what you measured. A worn-out pad is this thick with its plate.'
+    : 'This limit is for the lining alone. Measure the bare edge of the plate, subtract it and enter what is left.';
+}
+
 /** Has neither a value nor an error while the choice that decides it is missing. */
 function parseNominal({ part, preset, method, nominalText }: MeasurementFormValues): ParsedField {
   if (part === 'chain') return { value: 0 };
@@ -91,12 +107,15 @@ function parseNominal({ part, preset, method, nominalText }: MeasurementFormValu
 }
 
 function parseLimit(values: MeasurementFormValues, nominalValue: number | undefined): ParsedField {
-  const { part, preset, limitText } = values;
+  const { part, preset, method, limitText } = values;
   if (preset === null) return {};
   if (preset !== 'custom') return { value: preset.limitValue };
 
   const limit = parseField(limitText, PLAUSIBLE_RANGES[part].limitValue, getValueUnit(part));
   if (part === 'chain' || limit.value === undefined || nominalValue === undefined) return limit;
+  if (method === 'pad_with_plate' && limit.value < MIN_LIMIT_WITH_PLATE_MM) {
+    return { error: 'That is too thin to include the plate. Choose “Lining only” for it.' };
+  }
   return limit.value < nominalValue
     ? limit
     : { error: `The limit must be under the ${formatQuantity(nominalValue, 'mm')} of a new part.` };
@@ -112,9 +131,11 @@ export function parseMeasurementForm(values: MeasurementFormValues): ParsedForm 
   const reading = parseReading(values);
   const nominal = parseNominal(values);
   const limit = parseLimit(values, nominal.value);
+  const readingMethodError = getReadingMethodError(values);
 
   if (
     partFields &&
+    !readingMethodError &&
     reading.value !== undefined &&
     nominal.value !== undefined &&
     limit.value !== undefined
@@ -138,18 +159,14 @@ export function parseMeasurementForm(values: MeasurementFormValues): ParsedForm 
       limitText: limit.error,
       nominalText: nominal.error,
       readingText: reading.error,
+      readingMethod: readingMethodError,
     },
   };
 }
 
-/** A remark on a reading that is valid, shown while the rider types. */
+/** Converts a ruler reading to percent while the rider types. */
 export function getReadingHint(values: MeasurementFormValues): string | undefined {
   const { value } = parseReading(values);
-  if (value === undefined) return undefined;
-  if (values.method === 'chain_ruler') return `That is ${formatQuantity(value, '%')} stretch.`;
-  // The API scores such a reading as new, which would hide a pad that is worn out.
-  if (values.method === 'pad_lining' && value > NEW_PAD_LINING_MM) {
-    return 'That is thicker than most new linings. Make sure you left out the backing plate.';
-  }
-  return undefined;
+  if (values.method !== 'chain_ruler' || value === undefined) return undefined;
+  return `That is ${formatQuantity(value, '%')} stretch.`;
 }

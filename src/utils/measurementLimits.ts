@@ -42,6 +42,12 @@ export const LIMIT_PRESETS: Record<MeasuredPart, LimitPreset[]> = {
 export const NEW_PAD_LINING_MM = 2;
 export const NEW_PAD_WITH_PLATE_MM = 4;
 
+/** Below the thickness of a bare backing plate, so a thinner reading can only be lining. */
+export const MIN_BACKING_PLATE_MM = 1.2;
+
+/** A lower limit is one for the lining alone. */
+export const MIN_LIMIT_WITH_PLATE_MM = 2;
+
 /** 12 full links, from pin centre to pin centre. */
 export const NEW_CHAIN_LENGTH_MM = 304.8;
 

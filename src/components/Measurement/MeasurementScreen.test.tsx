@@ -67,6 +67,21 @@ it('queues a pad reading with the wheel, limit and method of its preset', async 
   );
 });
 
+it('requires a new lining-only confirmation after the reading changes', async () => {
+  await openMeasurement();
+  await selectOption('Disc pads');
+  await selectOption('Rear');
+  await selectOption(/Shimano/);
+  await enterText('Lining thickness, without the plate', '1.5');
+  await selectOption('Lining only');
+  await enterText('Lining thickness, without the plate', '2');
+
+  await pressButton('Check wear');
+
+  expect(await screen.findByText(/^Say what you measured/)).toBeOnTheScreen();
+  expect(getQueuedScans()).toEqual([]);
+});
+
 it('offers no chain on a belt-driven bike', async () => {
   await openMeasurement(buildBike({ driveType: 'belt' }));
 

@@ -4,15 +4,11 @@ import { Callout, Card, NumberedList, SectionLabel, SegmentedControl } from '@/c
 import type { MeasurementForm } from '@/hooks/useMeasurementForm';
 import { useRootNavigation } from '@/hooks/useRootNavigation';
 import { spacing } from '@/theme';
-import { getReadingHint, getReadingUnit } from '@/utils/measurementForm';
+import { getReadingHint, getReadingUnit, isReadingAmbiguous } from '@/utils/measurementForm';
 import { DecimalField } from './DecimalField';
 import { MethodIllustration } from './illustrations/MethodIllustration';
 import { getMethodInstructions } from './methodInstructions';
-
-const CHAIN_METHOD_OPTIONS = [
-  { value: 'chain_checker', label: 'Chain checker' },
-  { value: 'chain_ruler', label: 'Ruler' },
-] as const;
+import { CHAIN_METHOD_OPTIONS, PAD_METHOD_OPTIONS } from './methodOptions';
 
 interface ReadingFieldsProps {
   form: MeasurementForm;
@@ -55,8 +51,18 @@ export function ReadingFields({ form, mayHaveMotor }: ReadingFieldsProps): React
         value={values.readingText}
         hint={getReadingHint(values)}
         error={errors.readingText}
-        onChangeText={(readingText) => updateValues({ readingText })}
+        onChangeText={(readingText) => updateValues({ readingText, readingMethod: null })}
       />
+      {isReadingAmbiguous(values) && (
+        <SegmentedControl
+          label="What did you measure?"
+          options={PAD_METHOD_OPTIONS}
+          value={values.readingMethod}
+          hint="The metal plate alone is about as thick as a new lining."
+          error={errors.readingMethod}
+          onChange={(readingMethod) => updateValues({ readingMethod })}
+        />
+      )}
     </View>
   );
 }

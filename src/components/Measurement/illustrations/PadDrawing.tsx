@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { Path, Rect } from 'react-native-svg';
 import { artworkColors, colors } from '@/theme';
+import type { PadMethod } from '@/types/measurement';
 import { Dimension } from './Dimension';
 import { DrawingLabel } from './DrawingLabel';
 
@@ -14,7 +15,7 @@ const LINING_GRAIN_PATH =
 
 interface PadDrawingProps {
   /** Null shows both dimensions. */
-  method: 'pad_lining' | 'pad_with_plate' | null;
+  method: PadMethod | null;
 }
 
 /** A pad seen edge on. The layers that count are violet. */
