@@ -87,7 +87,7 @@ export function ScanScreen({ navigation, route }: RootScreenProps<'Scan'>): Reac
   return (
     <>
       {renderContent()}
-      {openDialog === 'move' && state.scan && (
+      {openDialog === 'move' && state.status === 'done' && (
         <MoveScanSheet scan={state.scan} onClose={closeDialog} />
       )}
       {openDialog === 'delete' && (

@@ -149,6 +149,17 @@ describe('menu', () => {
     expect(await screen.findByText(/This needs a connection/)).toBeOnTheScreen();
   });
 
+  it('refuses to move a rotor scan to a bike with rim brakes', async () => {
+    const rimBike = buildBike({ id: 'rim-bike', nickname: 'Weekender', brakeType: 'rim' });
+    await openResult(buildScan({ component: 'rotor_front' }), { bikes: [buildBike(), rimBike] });
+    await chooseMenuItem('Move to another bike');
+
+    await userEvent.press(await screen.findByRole('radio', { name: /Weekender/ }));
+
+    expect(await screen.findByText(/doesn’t have this part/)).toBeOnTheScreen();
+    expect(screen.getByRole('button', { name: 'Move scan' })).toBeDisabled();
+  });
+
   it('offers no move to a rider with one bike', async () => {
     await openResult(buildScan());
 
