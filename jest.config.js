@@ -9,6 +9,9 @@ function createProject(platform) {
     moduleNameMapper: {
       '^@/(.*)$': '<rootDir>/src/$1',
       '^@test/(.*)$': '<rootDir>/test/$1',
+      // Metro bundles this package's source. Babel finds no gesture worklets in its CommonJS build.
+      '^react-native-gesture-handler/ReanimatedSwipeable$':
+        'react-native-gesture-handler/src/components/ReanimatedSwipeable',
       // nock intercepts the http module, which only the Node build of axios uses.
       '^axios$': require.resolve('axios'),
     },
