@@ -1,3 +1,4 @@
+import path from 'node:path';
 import { defineConfig } from '@playwright/test';
 import { findChromium } from './dev/scripts/prerequisites';
 
@@ -28,7 +29,11 @@ export default defineConfig({
     screenshot: 'only-on-failure',
     launchOptions: {
       executablePath: findChromium(),
-      args: ['--use-fake-device-for-media-stream', '--disable-quic'],
+      args: [
+        '--use-fake-device-for-media-stream',
+        `--use-file-for-fake-video-capture=${path.resolve('e2e/support/camera.mjpeg')}`,
+        '--disable-quic',
+      ],
     },
   },
   projects: [
