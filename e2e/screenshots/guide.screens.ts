@@ -106,3 +106,15 @@ test('no guide yet', async ({ api, page, phone }) => {
   await expect(phone.findText('This guide isn’t on your phone yet')).toBeVisible();
   await captureScreen(page, 'guide-not-cached');
 });
+
+test('deleted scan', async ({ api, page, phone }) => {
+  const account = await api.createAccount();
+  const scan = await api.createScan(account, await api.createBike(account));
+  await phone.launch(account);
+  await openGuide(phone);
+  await phone.goOffline();
+  await api.send(account, 'DELETE', `/scans/${scan.id}`);
+  await phone.goOnline();
+  await expect(phone.findText('This scan is gone')).toBeVisible();
+  await captureScreen(page, 'guide-scan-deleted');
+});

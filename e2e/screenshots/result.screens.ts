@@ -9,6 +9,7 @@ test('result, photo viewer and menu', async ({ api, page, phone }) => {
   const account = await api.createAccount();
   const bike = await api.createBike(account);
   await api.createBike(account, { nickname: 'The big blue school-run and shopping rig' });
+  await api.createBike(account, { nickname: 'Weekender', driveType: 'belt' });
   await api.createScan(account, bike, { note: 'It skips on hills since the rain.' });
   await phone.launch(account);
   await phone.tapButton(/^Chain/);
@@ -30,6 +31,9 @@ test('result, photo viewer and menu', async ({ api, page, phone }) => {
   await page.getByRole('menuitem', { name: 'Move to another bike' }).click();
   await page.getByRole('radio', { name: 'The big blue' }).click();
   await captureScreen(page, 'result-move');
+
+  await page.getByRole('radio', { name: 'Weekender' }).click();
+  await captureScreen(page, 'result-move-refused');
 });
 
 test('unsafe result and its repair', async ({ api, page, phone }) => {

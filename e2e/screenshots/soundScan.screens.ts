@@ -1,3 +1,4 @@
+import type { Route } from '@playwright/test';
 import { captureScreen } from '../support/captureScreen';
 import { expect, test } from '../support/fixtures';
 import { openSoundScan, startRecording } from '../support/soundScan';
@@ -27,8 +28,13 @@ test('recording', async ({ api, page, phone }) => {
   await captureScreen(page, 'sound-discard-confirmation');
   await phone.tapButton('Keep editing');
 
+  const heldUpload = new Promise<Route>((resolve) => void page.route('**/scans', resolve));
   await phone.tapButton('Analyse');
   await phone.tapButton('Agree');
+  await expect(phone.findText('Uploading')).toBeVisible();
+  await captureScreen(page, 'sound-analysing');
+
+  await (await heldUpload).continue();
   await phone.tapButton('Play recording');
   await expect(phone.findText(/^0:0[2-5]$/)).toBeVisible();
   await captureScreen(page, 'sound-result-playing');
@@ -94,4 +100,15 @@ test('result offline', async ({ api, page, phone }) => {
   await phone.goOffline();
   await expect(phone.findText(/needs a connection/)).toBeVisible();
   await captureScreen(page, 'sound-result-offline');
+});
+
+test('unrecognised noise', async ({ api, page, phone }) => {
+  const account = await api.createProAccount();
+  const options = { component: 'motor', sound: 'motor-hum', scenario: 'unrecognised' };
+  await api.createScan(account, await api.createBike(account), options);
+  await phone.launch(account);
+  await phone.openTab('History');
+  await phone.tapButton(/^Motor noise/);
+  await expect(phone.findText('We couldn’t make out the noise')).toBeVisible();
+  await captureScreen(page, 'sound-unrecognised');
 });

@@ -1,4 +1,4 @@
-import type { Scan, WheelPosition } from '@/types/api';
+import type { WheelPosition } from '@/types/api';
 import type { MeasuredPart, MeasurementValues } from '@/types/measurement';
 import type { PartFields } from '@/types/part';
 import { NEW_CHAIN_LENGTH_MM } from './measurementLimits';
@@ -38,6 +38,9 @@ export function toMeasuredPart({ component, wheelPosition }: PartFields): {
   return { part: component === 'chain' ? 'chain' : 'brake_pads', wheelPosition };
 }
 
+/** A queued or uploaded scan. Its values are null unless it is a measurement. */
+export type MeasuredScan = PartFields & Record<keyof MeasurementValues, number | null>;
+
 interface MeasurementDescription {
   measured: string;
   nominal: string;
@@ -57,7 +60,7 @@ function describeMargin(
 }
 
 /** Null for a scan that is not a measurement. */
-export function describeMeasurement(scan: Scan): MeasurementDescription | null {
+export function describeMeasurement(scan: MeasuredScan): MeasurementDescription | null {
   const { measuredValue, nominalValue, limitValue } = scan;
   if (measuredValue === null || nominalValue === null || limitValue === null) return null;
 

@@ -1,5 +1,14 @@
 import type { ReactElement, ReactNode } from 'react';
-import { AppText, Button, ButtonRow, Callout, Screen, ScrollContent } from '@/components/shared';
+import { MeasurementSummary } from '@/components/Measurement/MeasurementSummary';
+import {
+  AppText,
+  Button,
+  ButtonRow,
+  Callout,
+  Card,
+  Screen,
+  ScrollContent,
+} from '@/components/shared';
 import { useAnalysisTimeout } from '@/hooks/useAnalysisTimeout';
 import { useBike } from '@/hooks/useBikes';
 import { useIsOnline } from '@/hooks/useDeviceState';
@@ -58,7 +67,13 @@ export function AnalysingView({ header, scan, isUploaded }: AnalysingViewProps):
             message="Your scan is saved. Retry now, or find the result in History later."
           />
         )}
-        <ScanningCard scan={scan} isScanning={isOnline} />
+        {scan.kind === 'measurement' ? (
+          <Card isFlush>
+            <MeasurementSummary scan={scan} />
+          </Card>
+        ) : (
+          <ScanningCard scan={scan} isScanning={isOnline} />
+        )}
         {isOnline && !isTimedOut && (
           <AppText variant="title" role="heading">
             {getProgressTitle(scan, bike)}

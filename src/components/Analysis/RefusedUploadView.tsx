@@ -6,7 +6,7 @@ import { useTransitionEffect } from '@/hooks/useTransitionEffect';
 import { useUser } from '@/hooks/useUser';
 import type { AppErrorCode, QueuedScan } from '@/types/scan';
 import { getErrorCodeMessage } from '@/utils/errorMessages';
-import { getRefusalRemedy } from '@/utils/scanRefusals';
+import { getPaywallReason, getRefusalRemedy } from '@/utils/scanRefusals';
 import { FailureLayout } from './FailureLayout';
 import { RetakeButton } from './RetakeButton';
 
@@ -14,14 +14,14 @@ interface RefusedUploadViewProps {
   header: ReactNode;
   scan: QueuedScan;
   errorCode: AppErrorCode;
-  onDiscard: () => void;
+  onDelete: () => void;
 }
 
 export function RefusedUploadView({
   header,
   scan,
   errorCode,
-  onDiscard,
+  onDelete,
 }: RefusedUploadViewProps): ReactElement {
   const navigation = useRootNavigation();
   const user = useUser().data;
@@ -33,7 +33,7 @@ export function RefusedUploadView({
     if (previousRemedy === 'upgrade' && remedy === 'resend') resendScan();
   });
 
-  const paywallReason = scan.kind === 'audio' ? 'sound' : 'quota';
+  const paywallReason = getPaywallReason(errorCode);
   const isResendable = remedy === 'upgrade' || remedy === 'resend';
   return (
     <FailureLayout
@@ -46,11 +46,11 @@ export function RefusedUploadView({
           ? 'Its bike was deleted, perhaps on another phone.'
           : getErrorCodeMessage(errorCode)
       }
-      remark={isResendable ? 'It stays on your phone until you send or discard it.' : null}
+      remark={isResendable ? 'It stays on your phone until you send or delete it.' : null}
       footer={
         <ButtonRow>
-          <Button label="Discard" variant="outlined" onPress={onDiscard} />
-          {remedy === 'upgrade' && (
+          <Button label="Delete" variant="outlined" onPress={onDelete} />
+          {remedy === 'upgrade' && paywallReason && (
             <Button
               label="Get Pro"
               icon="lightning-bolt"

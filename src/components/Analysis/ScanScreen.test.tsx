@@ -154,12 +154,12 @@ describe('refused upload', () => {
     expect(screen.queryByRole('button', { name: 'Try again' })).not.toBeOnTheScreen();
   });
 
-  it('is discarded without a connection', async () => {
+  it('is deleted without a connection', async () => {
     await queueRefusedScan('rate_limited');
     await openScan({});
     act(() => setPhoneOnline(false));
 
-    await pressButton('Discard');
+    await pressButton('Delete');
     await pressButton('Delete scan');
 
     expect(await screen.findByText('Scan deleted')).toBeOnTheScreen();

@@ -68,7 +68,7 @@ export function ScanScreen({ navigation, route }: RootScreenProps<'Scan'>): Reac
             header={header}
             scan={state.scan}
             errorCode={state.errorCode}
-            onDiscard={requestDeletion}
+            onDelete={requestDeletion}
           />
         );
       case 'failed':

@@ -47,12 +47,16 @@ export function ScanningCard({ scan, isScanning }: ScanningCardProps): ReactElem
   const isMotionReduced = useReducedMotion();
 
   return (
-    <Card isFlush hasGlow={isScanning} style={styles.card}>
+    <Card
+      isFlush
+      hasGlow={isScanning}
+      style={[styles.card, scan.kind === 'audio' && styles.audioCard]}
+    >
       {scan.kind === 'photo' ? (
         <ScanPhoto scanId={scan.id} style={StyleSheet.absoluteFill} />
       ) : (
         <View style={styles.symbol}>
-          <IconBox icon={scan.kind === 'audio' ? 'waveform' : 'ruler'} size={96} />
+          <IconBox icon="waveform" size={96} />
         </View>
       )}
       {isScanning && !isMotionReduced && <SweepLine />}
@@ -62,6 +66,7 @@ export function ScanningCard({ scan, isScanning }: ScanningCardProps): ReactElem
 
 const styles = StyleSheet.create({
   card: { flexGrow: 1, minHeight: 120, maxHeight: 400 },
+  audioCard: { maxHeight: 220 },
   symbol: { flex: 1, alignItems: 'center', justifyContent: 'center' },
   sweep: { justifyContent: 'flex-end', borderBottomWidth: 2, borderColor: colors.accentText },
   trail: { height: TRAIL_HEIGHT },

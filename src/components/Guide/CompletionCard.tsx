@@ -1,12 +1,9 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { AppText, Button, Card, IconBox } from '@/components/shared';
-import { useRootNavigation } from '@/hooks/useRootNavigation';
-import { useServiceRecords } from '@/hooks/useServiceRecords';
+import { useScanRepair } from '@/hooks/useScanRepair';
 import { colors, createGlow, spacing } from '@/theme';
 import type { Scan } from '@/types/api';
-import { getPartId } from '@/utils/parts';
-import { isScanResolvedBy } from '@/utils/unsafeScans';
 
 const STAGE_CONTENT = {
   incomplete: { icon: 'flag-checkered', tone: 'neutral', title: 'Finished the job?' },
@@ -20,15 +17,9 @@ interface CompletionCardProps {
 }
 
 export function CompletionCard({ scan, isComplete }: CompletionCardProps): ReactElement {
-  const navigation = useRootNavigation();
-  const isRecorded = useServiceRecords().data?.some((record) => isScanResolvedBy(scan, record));
+  const { isRecorded, openRepairForm } = useScanRepair(scan);
   const checklistStage = isComplete ? 'complete' : 'incomplete';
   const { icon, tone, title } = STAGE_CONTENT[isRecorded ? 'recorded' : checklistStage];
-
-  function openRepairForm(): void {
-    const { id: scanId, bikeId } = scan;
-    navigation.navigate('ServiceRecordForm', { bikeId, scanId, partId: getPartId(scan) });
-  }
 
   return (
     <Card style={[styles.card, isComplete && styles.complete]}>

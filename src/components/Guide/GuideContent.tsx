@@ -1,9 +1,9 @@
 import { type ReactElement, useState } from 'react';
 import Toast from 'react-native-toast-message';
+import { BatteryWarning } from '@/components/BatterySafety/BatteryWarning';
 import { AppText, Button, Callout, ConfirmationModal } from '@/components/shared';
 import { useIsOnline } from '@/hooks/useDeviceState';
 import { useGenerateGuide } from '@/hooks/useGuide';
-import { useRootNavigation } from '@/hooks/useRootNavigation';
 import type { Guide, Scan } from '@/types/api';
 import { getErrorMessage } from '@/utils/errorMessages';
 import { isDamagedBatteryGuide } from '@/utils/guides';
@@ -17,7 +17,6 @@ const REGENERATING_STATUS = {
 };
 
 export function GuideContent({ scan, guide }: { scan: Scan; guide: Guide }): ReactElement {
-  const navigation = useRootNavigation();
   const isOnline = useIsOnline();
   const regeneration = useGenerateGuide(scan.id);
   const [isConfirming, setIsConfirming] = useState(false);
@@ -31,15 +30,7 @@ export function GuideContent({ scan, guide }: { scan: Scan; guide: Guide }): Rea
     });
   }
 
-  const batteryWarning = guide.safetyWarning && (
-    <Callout
-      tone="danger"
-      icon="battery-alert-variant-outline"
-      message={guide.safetyWarning}
-      actionLabel="Battery safety"
-      onPress={() => navigation.navigate('BatterySafety')}
-    />
-  );
+  const batteryWarning = guide.safetyWarning && <BatteryWarning message={guide.safetyWarning} />;
   const isEmergency = isDamagedBatteryGuide(guide);
 
   const header = (

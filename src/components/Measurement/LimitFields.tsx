@@ -13,13 +13,17 @@ import type { MeasuredPart } from '@/types/measurement';
 import { LIMIT_PRESETS } from '@/utils/measurementLimits';
 import { formatQuantity, getValueUnit } from '@/utils/measurements';
 import { DecimalField } from './DecimalField';
-import { PAD_METHOD_OPTIONS } from './methodOptions';
 
 const LIMIT_TEXTS: Record<MeasuredPart, { question: string; customSource: string }> = {
   chain: { question: 'How many cogs at the back?', customSource: 'From the chain’s maker' },
   brake_pads: { question: 'Who made the brake?', customSource: 'From the brake’s manual' },
   rotor: { question: 'Who made the rotor?', customSource: '“MIN TH”, printed on the rotor' },
 };
+
+const PAD_METHOD_OPTIONS = [
+  { value: 'pad_lining', label: 'Lining only' },
+  { value: 'pad_with_plate', label: 'With plate' },
+] as const;
 
 export function LimitFields({ form }: { form: MeasurementForm }): ReactElement {
   const { values, errors, updateValues } = form;

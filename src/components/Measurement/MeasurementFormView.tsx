@@ -31,7 +31,7 @@ function summariseErrors(errors: MeasurementFormErrors): string | null {
   if (errors.preset || errors.method || errors.limitText || errors.nominalText) {
     return 'Check the wear limit in step 1.';
   }
-  if (errors.readingMethod) return 'Check what you measured, at the end of step 2.';
+  if (errors.readingMethod) return 'Check what you measured in step 2.';
   return errors.readingText ? 'Check your measurement in step 2.' : null;
 }
 

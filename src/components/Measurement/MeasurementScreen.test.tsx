@@ -1,8 +1,9 @@
 import { buildBike } from '@test/factories';
+import { fillFields, selectOption } from '@test/forms';
 import { mockApi } from '@test/mockApi';
 import { setPhoneOnline } from '@test/phone';
 import { pressButton, renderSignedInApp } from '@test/renderApp';
-import { fireEvent, screen, userEvent, waitFor } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 import { getQueuedScans } from '@/stores/scanQueueStore';
 
 /** Goes offline, so that a submitted measurement stays in the queue. */
@@ -14,17 +15,9 @@ async function openMeasurement(bike = buildBike()) {
   setPhoneOnline(false);
 }
 
-async function selectOption(name: string | RegExp) {
-  await userEvent.press(await screen.findByRole('radio', { name }));
-}
-
-async function enterText(label: string, text: string) {
-  fireEvent.changeText(await screen.findByLabelText(label), text);
-}
-
 it('asks for a limit instead of assuming one', async () => {
   await openMeasurement();
-  await enterText('Stretch on the checker', '0.5');
+  await fillFields({ 'Stretch on the checker': '0.5' });
 
   await pressButton('Check wear');
 
@@ -35,7 +28,7 @@ it('asks for a limit instead of assuming one', async () => {
 it('refuses an 18 mm rotor with the reason', async () => {
   await openMeasurement();
   await selectOption('Rotor');
-  await enterText('Rotor thickness', '18');
+  await fillFields({ 'Rotor thickness': '18' });
 
   await pressButton('Check wear');
 
@@ -49,7 +42,7 @@ it('queues a pad reading with the wheel, limit and method of its preset', async 
   await selectOption('Disc pads');
   await selectOption('Rear');
   await selectOption(/SRAM/);
-  await enterText('Pad thickness, with the plate', '3,2');
+  await fillFields({ 'Pad thickness, with the plate': '3,2' });
 
   await pressButton('Check wear');
 
@@ -72,14 +65,24 @@ it('requires a new lining-only confirmation after the reading changes', async ()
   await selectOption('Disc pads');
   await selectOption('Rear');
   await selectOption(/Shimano/);
-  await enterText('Lining thickness, without the plate', '1.5');
-  await selectOption('Lining only');
-  await enterText('Lining thickness, without the plate', '2');
+  await fillFields({ 'Lining thickness, without the plate': '1.5' });
+  await selectOption('Just the lining');
+  await fillFields({ 'Lining thickness, without the plate': '2' });
 
   await pressButton('Check wear');
 
   expect(await screen.findByText(/^Say what you measured/)).toBeOnTheScreen();
   expect(getQueuedScans()).toEqual([]);
+});
+
+it('compares the reading with its limit while offline', async () => {
+  await openMeasurement();
+  await selectOption(/11 speeds/);
+  await fillFields({ 'Stretch on the checker': '0.75' });
+
+  await pressButton('Check wear');
+
+  expect(await screen.findByText('0.25% past the limit')).toBeOnTheScreen();
 });
 
 it('offers no chain on a belt-driven bike', async () => {
@@ -91,7 +94,7 @@ it('offers no chain on a belt-driven bike', async () => {
 
 it('keeps a reading while another part is shown', async () => {
   await openMeasurement();
-  await enterText('Stretch on the checker', '0.5');
+  await fillFields({ 'Stretch on the checker': '0.5' });
 
   await selectOption('Rotor');
   await selectOption('Chain');
@@ -101,7 +104,7 @@ it('keeps a reading while another part is shown', async () => {
 
 it('asks before discarding a reading', async () => {
   await openMeasurement();
-  await enterText('Stretch on the checker', '0.5');
+  await fillFields({ 'Stretch on the checker': '0.5' });
 
   await pressButton('Close');
 

@@ -1,11 +1,18 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/shared';
-import { colors, spacing } from '@/theme';
-import type { DoneScan } from '@/types/scan';
-import { describeMeasurement } from '@/utils/measurements';
+import { type Color, colors, spacing } from '@/theme';
+import { describeMeasurement, type MeasuredScan } from '@/utils/measurements';
 
-export function MeasurementSummary({ scan }: { scan: DoneScan }): ReactElement | null {
+interface MeasurementSummaryProps {
+  scan: MeasuredScan;
+  readingColor?: Color;
+}
+
+export function MeasurementSummary({
+  scan,
+  readingColor,
+}: MeasurementSummaryProps): ReactElement | null {
   const description = describeMeasurement(scan);
   if (!description) return null;
 
@@ -19,7 +26,7 @@ export function MeasurementSummary({ scan }: { scan: DoneScan }): ReactElement |
     <View style={styles.summary}>
       <View accessible style={styles.reading}>
         <AppText variant="caption">You measured</AppText>
-        <AppText variant="display" color={colors[scan.wearLevel]}>
+        <AppText variant="display" color={readingColor}>
           {description.measured}
         </AppText>
         <AppText variant="caption">{description.margin}</AppText>
@@ -43,8 +50,6 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: spacing.md,
     padding: spacing.lg,
-    borderBottomWidth: 1,
-    borderBottomColor: colors.divider,
     backgroundColor: colors.inset,
   },
   reading: { flexGrow: 1, flexBasis: 140, gap: 2 },

@@ -1,14 +1,23 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Callout, Card, NumberedList, SectionLabel, SegmentedControl } from '@/components/shared';
+import { BatteryWarning } from '@/components/BatterySafety/BatteryWarning';
+import { Card, NumberedList, SectionLabel, SegmentedControl } from '@/components/shared';
 import type { MeasurementForm } from '@/hooks/useMeasurementForm';
-import { useRootNavigation } from '@/hooks/useRootNavigation';
 import { spacing } from '@/theme';
 import { getReadingHint, getReadingUnit, isReadingAmbiguous } from '@/utils/measurementForm';
 import { DecimalField } from './DecimalField';
 import { MethodIllustration } from './illustrations/MethodIllustration';
 import { getMethodInstructions } from './methodInstructions';
-import { CHAIN_METHOD_OPTIONS, PAD_METHOD_OPTIONS } from './methodOptions';
+
+const CHAIN_METHOD_OPTIONS = [
+  { value: 'chain_checker', label: 'Chain checker' },
+  { value: 'chain_ruler', label: 'Ruler' },
+] as const;
+
+const READING_METHOD_OPTIONS = [
+  { value: 'pad_lining', label: 'Just the lining' },
+  { value: 'pad_with_plate', label: 'Lining and plate' },
+] as const;
 
 interface ReadingFieldsProps {
   form: MeasurementForm;
@@ -16,7 +25,6 @@ interface ReadingFieldsProps {
 }
 
 export function ReadingFields({ form, mayHaveMotor }: ReadingFieldsProps): ReactElement {
-  const navigation = useRootNavigation();
   const { values, errors, updateValues } = form;
   const { readingLabel, steps } = getMethodInstructions(values.method);
 
@@ -24,11 +32,7 @@ export function ReadingFields({ form, mayHaveMotor }: ReadingFieldsProps): React
     <View style={styles.group}>
       <SectionLabel>Step 2 · Measure</SectionLabel>
       {mayHaveMotor && (
-        <Callout
-          tone="watch"
-          message="Switch off the bike and remove the battery first. If it’s hot or swollen, keep away."
-          onPress={() => navigation.navigate('BatterySafety')}
-        />
+        <BatteryWarning message="If the battery is hot or swollen, keep away. Otherwise switch off the bike and remove the battery first." />
       )}
       {values.part === 'chain' && (
         <SegmentedControl
@@ -56,7 +60,7 @@ export function ReadingFields({ form, mayHaveMotor }: ReadingFieldsProps): React
       {isReadingAmbiguous(values) && (
         <SegmentedControl
           label="What did you measure?"
-          options={PAD_METHOD_OPTIONS}
+          options={READING_METHOD_OPTIONS}
           value={values.readingMethod}
           hint="The metal plate alone is about as thick as a new lining."
           error={errors.readingMethod}

@@ -1,5 +1,6 @@
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { BatteryWarning } from '@/components/BatterySafety/BatteryWarning';
 import {
   AppBar,
   AppText,
@@ -66,13 +67,7 @@ export function PartStep({
         />
       )}
       {part.component === 'other' && (
-        <Callout
-          tone="danger"
-          icon="battery-alert-variant-outline"
-          message="Battery hot, swollen or hissing? Keep away."
-          actionLabel="Battery safety"
-          onPress={() => navigation.navigate('BatterySafety')}
-        />
+        <BatteryWarning message="Battery hot, swollen or hissing? Keep away." />
       )}
       <ButtonRow>
         <Button

@@ -75,8 +75,7 @@ export function PreviewStep({
   );
   const replaceButton = (
     <Button
-      label={isFromCamera ? 'Retake' : 'Change'}
-      aria-label={isFromCamera ? 'Retake' : 'Change photo'}
+      label={isFromCamera ? 'Retake' : 'Pick another'}
       icon={isFromCamera ? 'camera-retake-outline' : 'image-outline'}
       variant={isPhotoUnreadable ? 'filled' : 'outlined'}
       isDisabled={isSubmitting}

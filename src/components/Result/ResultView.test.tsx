@@ -5,6 +5,7 @@ import {
   buildUnsafeScan,
   getDateDaysAgo,
 } from '@test/factories';
+import { selectOption } from '@test/forms';
 import { interceptApi, mockApi, type ApiState } from '@test/mockApi';
 import { setPhoneOnline } from '@test/phone';
 import { openTab, pressButton, renderSignedInApp } from '@test/renderApp';
@@ -93,6 +94,15 @@ it('keeps the banner on an unsafe scan and lists its repair', async () => {
   expect(screen.getByText('New resin pads')).toBeOnTheScreen();
 });
 
+it('offers no second repair for a resolved scan', async () => {
+  const scan = buildUnsafeScan();
+  const record = buildServiceRecord({ scanId: scan.id });
+
+  await openResult(scan, { serviceRecords: [record] });
+
+  expect(screen.queryByRole('button', { name: 'I fixed this' })).not.toBeOnTheScreen();
+});
+
 it('says when a recorded repair does not resolve the scan', async () => {
   const scan = buildUnsafeScan();
   const record = buildServiceRecord({ scanId: scan.id, serviceAction: 'serviced' });
@@ -154,7 +164,7 @@ describe('menu', () => {
     await openResult(buildScan({ component: 'rotor_front' }), { bikes: [buildBike(), rimBike] });
     await chooseMenuItem('Move to another bike');
 
-    await userEvent.press(await screen.findByRole('radio', { name: /Weekender/ }));
+    await selectOption(/Weekender/);
 
     expect(await screen.findByText(/doesn’t have this part/)).toBeOnTheScreen();
     expect(screen.getByRole('button', { name: 'Move scan' })).toBeDisabled();

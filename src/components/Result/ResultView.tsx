@@ -8,9 +8,9 @@ import {
   UnsafeBanner,
 } from '@/components/shared';
 import { useRootNavigation } from '@/hooks/useRootNavigation';
+import { useScanRepair } from '@/hooks/useScanRepair';
 import type { ScanKind } from '@/types/api';
 import type { DoneScan } from '@/types/scan';
-import { getPartId } from '@/utils/parts';
 import { ActionItemRow } from './ActionItemRow';
 import { EarlierProblemPrompt } from './EarlierProblemPrompt';
 import { IssueRow } from './IssueRow';
@@ -32,22 +32,17 @@ interface ResultViewProps {
 
 export function ResultView({ header, scan }: ResultViewProps): ReactElement {
   const navigation = useRootNavigation();
-  const { id: scanId, bikeId } = scan;
+  const { isRecorded, openRepairForm } = useScanRepair(scan);
 
   const footer = (
     <ButtonRow>
-      <Button
-        label="I fixed this"
-        icon="check"
-        variant="outlined"
-        onPress={() =>
-          navigation.navigate('ServiceRecordForm', { bikeId, partId: getPartId(scan), scanId })
-        }
-      />
+      {!isRecorded && (
+        <Button label="I fixed this" icon="check" variant="outlined" onPress={openRepairForm} />
+      )}
       <Button
         label="Repair guide"
         icon="tools"
-        onPress={() => navigation.navigate('Guide', { scanId })}
+        onPress={() => navigation.navigate('Guide', { scanId: scan.id })}
       />
     </ButtonRow>
   );

@@ -12,7 +12,9 @@ export function SummaryCard({ scan }: { scan: DoneScan }): ReactElement {
   return (
     <Card isFlush>
       {scan.kind === 'photo' && <ResultPhoto scanId={scan.id} />}
-      {scan.kind === 'measurement' && <MeasurementSummary scan={scan} />}
+      {scan.kind === 'measurement' && (
+        <MeasurementSummary scan={scan} readingColor={colors[scan.wearLevel]} />
+      )}
       <View style={styles.body}>
         {scan.kind === 'audio' && <RecordingSummary scan={scan} />}
         <View style={styles.gaugeRow}>

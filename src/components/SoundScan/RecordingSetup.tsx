@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { BatteryWarning } from '@/components/BatterySafety/BatteryWarning';
 import {
   AppText,
   Callout,
@@ -10,7 +11,6 @@ import {
   SectionLabel,
 } from '@/components/shared';
 import type { RecordingProblem } from '@/hooks/useRecording';
-import { useRootNavigation } from '@/hooks/useRootNavigation';
 import { colors, spacing } from '@/theme';
 import { NoiseFields } from './NoiseFields';
 import { type NoiseDetails, RECORDING_INSTRUCTIONS } from './soundOptions';
@@ -42,7 +42,6 @@ export function RecordingSetup({
   onDetailsChange,
   problem,
 }: RecordingSetupProps): ReactElement {
-  const navigation = useRootNavigation();
   const tips: { icon: IconName; text: string }[] = [
     { icon: 'bike', text: RECORDING_INSTRUCTIONS[details.noiseCondition] },
     { icon: 'cellphone-sound', text: 'Hold the phone near the noise, clear of moving parts.' },
@@ -63,13 +62,7 @@ export function RecordingSetup({
       )}
       <NoiseFields details={details} onChange={onDetailsChange} />
       {(details.area === 'motor' || details.area === 'other') && (
-        <Callout
-          tone="danger"
-          icon="battery-alert-variant-outline"
-          message="Is the battery hissing, hot or swollen? Don’t record it. Keep away."
-          actionLabel="Battery safety"
-          onPress={() => navigation.navigate('BatterySafety')}
-        />
+        <BatteryWarning message="Is the battery hissing, hot or swollen? Don’t record it. Keep away." />
       )}
       <View style={styles.section}>
         <SectionLabel>How to record it</SectionLabel>
