@@ -4,9 +4,11 @@ import { expect, type Page } from '@playwright/test';
 /** Writes screenshots/<width>/<name>.png and fails on a serious accessibility violation. */
 export async function captureScreen(page: Page, name: string) {
   await page.mouse.move(0, 0);
+  // Images load lazily, so one on a covered screen may never complete.
   await page.waitForFunction(
     () =>
-      document.fonts.status === 'loaded' && [...document.images].every((image) => image.complete),
+      document.fonts.status === 'loaded' &&
+      [...document.images].every((image) => image.complete || !image.checkVisibility()),
   );
 
   const { violations } = await new AxeBuilder({ page }).analyze();
