@@ -57,7 +57,7 @@ export function MeasurementFormView({
           title={MEASUREMENT_TITLE}
           subtitle={bike.nickname}
           onClose={navigation.goBack}
-          trailing={<Badge label="Always free" tone="accent" />}
+          trailing={<Badge label="Free" tone="accent" />}
         />
       }
       footer={

@@ -26,7 +26,7 @@ export function MeasurementSummary({
     <View style={styles.summary}>
       <View accessible style={styles.reading}>
         <AppText variant="caption">You measured</AppText>
-        <AppText variant="display" color={readingColor}>
+        <AppText variant="display" color={readingColor} maxFontSizeMultiplier={1.4}>
           {description.measured}
         </AppText>
         <AppText variant="caption">{description.margin}</AppText>
