@@ -8,6 +8,8 @@ import {
   setUpTestServer,
   startScan,
   startSecondProcess,
+  testServer,
+  waitForAnalysis,
   waitForJobs,
   waitUntil,
 } from '../index.js';
@@ -37,6 +39,24 @@ it('completes and charges each scan once after its process is killed during anal
   const { items } = (await user.api.get('/scans')).body;
   expect(items.map((scan) => scan.status)).toEqual(['done', 'done', 'done']);
   expect(await getScansUsed(user)).toBe(3);
+});
+
+it('fails a scan without a charge when its last attempt expires', async () => {
+  const user = await createTestUser();
+  fakeModel.pause('diagnosis');
+  const scanId = await startScan(user);
+  await fakeModel.waitForRequests('diagnosis');
+
+  // The job row that a process killed during the last attempt leaves.
+  await testServer.db.$client.query(
+    "update pgboss.job set retry_count = retry_limit, started_on = now() - interval '1 hour'",
+  );
+
+  expect(await waitForAnalysis(user, scanId)).toMatchObject({
+    status: 'failed',
+    errorCode: 'model_unavailable',
+  });
+  expect(await getScansUsed(user)).toBe(0);
 });
 
 it('finishes an active analysis before it exits on SIGTERM', async () => {

@@ -27,6 +27,10 @@ it('keeps safetyRisk safe below the danger score', () => {
   expect(buildResult({ wearScore: 69 }).safetyRisk).toBe('safe');
 });
 
+it('raises safetyRisk from safe to caution at the danger score', () => {
+  expect(buildResult({ wearScore: 70 }).safetyRisk).toBe('caution');
+});
+
 it('keeps safetyRisk unsafe at any score', () => {
   expect(buildResult({ wearScore: 5, safetyRisk: 'unsafe' }).safetyRisk).toBe('unsafe');
 });

@@ -8,8 +8,9 @@ import {
   testServer,
   type TestUser,
   uploadScan,
+  waitUntil,
 } from '../../../test/index.js';
-import { deleteOrphanedMedia } from './media-cleanup.js';
+import { deleteOrphanedMedia, scheduleMediaCleanup } from './media-cleanup.js';
 
 const TWO_HOURS_MS = 2 * 60 * 60 * 1000;
 
@@ -69,5 +70,20 @@ describe('deleteOrphanedMedia', () => {
     await deleteOrphanedMedia(testServer);
 
     expect(await listMediaFiles(user.id)).toHaveLength(2);
+  });
+});
+
+describe('scheduleMediaCleanup', () => {
+  it('deletes orphaned files at its next interval', async () => {
+    const user = await createTestUser();
+    await interruptUpload(user);
+    vi.useFakeTimers({ toFake: ['Date', 'setInterval'], now: Date.now() + TWO_HOURS_MS });
+    scheduleMediaCleanup(testServer);
+
+    vi.advanceTimersToNextTimer();
+    vi.useRealTimers();
+
+    const hasNoFiles = waitUntil(async () => (await listMediaFiles(user.id)).length === 0);
+    await expect(hasNoFiles).resolves.toBe(true);
   });
 });
