@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { and, eq, getTableColumns, type SQL } from 'drizzle-orm';
-import { type Queryable, runTransaction } from '../../db/client.js';
+import { type Queryable, runTransaction, type Transaction } from '../../db/client.js';
 import { bikes, scans } from '../../db/schema/index.js';
 import type { Dependencies } from '../../dependencies.js';
 import { ApiError, NotFoundError } from '../../http/errors.js';
@@ -33,7 +33,7 @@ export async function getBike(db: Queryable, userId: string, bikeId: string): Pr
 }
 
 async function applyBikeUpdate(
-  transaction: Queryable,
+  transaction: Transaction,
   bike: Bike,
   update: BikeUpdate,
 ): Promise<Bike> {
