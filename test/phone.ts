@@ -1,4 +1,3 @@
-import AsyncStorage from '@react-native-async-storage/async-storage';
 import NetInfo from '@react-native-community/netinfo';
 import { File, Paths } from 'expo-file-system';
 import { AppState } from 'react-native';
@@ -37,8 +36,10 @@ export function setPhoneOnline(isOnline: boolean) {
 /** Empties the stores as the end of the process would, without writing to AsyncStorage. */
 export function resetMemoryState() {
   for (const store of PERSISTED_STORES) {
-    AsyncStorage.setItem.mockImplementationOnce(() => Promise.resolve());
-    void store.setState(store.getInitialState(), true);
+    const { storage } = store.persist.getOptions();
+    store.persist.setOptions({ storage: { ...storage, setItem: () => {} } });
+    store.setState(store.getInitialState(), true);
+    store.persist.setOptions({ storage });
   }
 }
 

@@ -6,6 +6,12 @@ import { resetMemoryState, setPhoneOnline } from './phone';
 configure({ asyncUtilTimeout: 10_000 });
 nock.disableNetConnect();
 
+// nock patches the http module, which the test files of a worker share, as soon as it is imported.
+// A file that crashes at import runs no hook, so the patch is applied only between two hooks.
+nock.restore();
+beforeAll(() => nock.activate());
+afterAll(() => nock.restore());
+
 beforeEach(async () => {
   // Background sync updates the screen at any time, so tests wait with findBy instead of act.
   globalThis.IS_REACT_ACT_ENVIRONMENT = false;
@@ -19,6 +25,3 @@ afterEach(() => {
   cleanup();
   nock.cleanAll();
 });
-
-// The http module is shared by the test files of a worker, and each file has its own nock.
-afterAll(() => nock.restore());
