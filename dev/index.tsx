@@ -1,6 +1,7 @@
 import { registerRootComponent } from 'expo';
 import { useEffect, useState, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
+import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { App } from '@/App';
 import type { AppServices } from '@/services/appServices';
 import { colors } from '@/theme';
@@ -16,15 +17,15 @@ function DevApp(): ReactElement {
   }, []);
 
   return (
-    <View style={styles.root}>
+    <SafeAreaProvider style={styles.root}>
       {services && <App services={services} />}
       {services && !getPreviewOption('isDevMenuHidden') && <DevMenu services={services} />}
-    </View>
+    </SafeAreaProvider>
   );
 }
 
 const styles = StyleSheet.create({
-  root: { flex: 1, backgroundColor: colors.background },
+  root: { backgroundColor: colors.background },
 });
 
 registerRootComponent(DevApp);

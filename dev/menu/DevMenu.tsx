@@ -1,6 +1,6 @@
 import { useMemo, useState, type ReactElement } from 'react';
 import { Pressable, ScrollView, StyleSheet } from 'react-native';
-import { SafeAreaProvider, SafeAreaView } from 'react-native-safe-area-context';
+import { SafeAreaView } from 'react-native-safe-area-context';
 import { createHttpClient } from '@/api/httpClient';
 import { AppText } from '@/components/shared';
 import type { AppServices } from '@/services/appServices';
@@ -16,33 +16,31 @@ export function DevMenu({ services }: { services: AppServices }): ReactElement {
   const http = useMemo(() => createHttpClient(services.apiUrl), [services]);
 
   return (
-    <SafeAreaProvider style={styles.menu}>
-      <SafeAreaView edges={['bottom']}>
-        <Pressable
-          role="button"
-          aria-expanded={isOpen}
-          onPress={() => setIsOpen(!isOpen)}
-          style={styles.toggle}
-        >
-          <AppText variant="badge" color={colors.textSecondary}>
-            {isOpen ? 'Close dev menu' : 'Dev menu'}
-          </AppText>
-        </Pressable>
-        {isOpen && (
-          <ScrollView style={styles.panel} contentContainerStyle={styles.sections}>
-            <TestAccountSection http={http} />
-            <SignInLinkSection http={http} />
-            <ModelScenarioSection http={http} />
-            <BillingSection />
-          </ScrollView>
-        )}
-      </SafeAreaView>
-    </SafeAreaProvider>
+    <SafeAreaView edges={['bottom']} style={styles.menu}>
+      <Pressable
+        role="button"
+        aria-expanded={isOpen}
+        onPress={() => setIsOpen(!isOpen)}
+        style={styles.toggle}
+      >
+        <AppText variant="badge" color={colors.textSecondary}>
+          {isOpen ? 'Close dev menu' : 'Dev menu'}
+        </AppText>
+      </Pressable>
+      {isOpen && (
+        <ScrollView style={styles.panel} contentContainerStyle={styles.sections}>
+          <TestAccountSection http={http} />
+          <SignInLinkSection http={http} />
+          <ModelScenarioSection http={http} />
+          <BillingSection />
+        </ScrollView>
+      )}
+    </SafeAreaView>
   );
 }
 
 const styles = StyleSheet.create({
-  menu: { flex: 0, flexBasis: 'auto', backgroundColor: colors.black },
+  menu: { backgroundColor: colors.black },
   toggle: { alignItems: 'center', padding: spacing.sm },
   panel: { maxHeight: 300 },
   sections: { gap: spacing.md, paddingHorizontal: spacing.gutter, paddingBottom: spacing.md },
