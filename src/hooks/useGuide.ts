@@ -1,10 +1,10 @@
 import { useMutation, type UseMutationResult } from '@tanstack/react-query';
 import { useCallback } from 'react';
 import { generateGuide } from '@/api/guides';
-import { cacheGuide } from '@/sync/cacheUpdates';
+import { cacheGuide, getCachedScan } from '@/sync/cacheUpdates';
 import { queryKeys } from '@/sync/queries';
 import type { Guide } from '@/types/api';
-import { applyStepChanges } from '@/utils/unsyncedChanges';
+import { applyStepChanges, getStepChangeTime } from '@/utils/unsyncedChanges';
 import { useActiveSession } from './useActiveSession';
 import { useScan } from './useScans';
 import { useApplyChange, useUnsyncedChanges } from './useUnsyncedChanges';
@@ -18,6 +18,7 @@ interface Checklist {
 
 export function useChecklist(guide: Guide): Checklist {
   const { id: guideId, scanId } = guide;
+  const { queryClient } = useActiveSession();
   const applyChange = useApplyChange();
   // A synced change leaves the store one render before the `guide` argument includes it.
   const cachedGuide = useScan(scanId).data?.guide;
@@ -26,10 +27,11 @@ export function useChecklist(guide: Guide): Checklist {
 
   const updateStepCompletion = useCallback(
     (stepId: string, done: boolean) => {
-      const updatedAt = new Date().toISOString();
+      const step = getCachedScan(queryClient, scanId)?.guide?.steps.find(({ id }) => id === stepId);
+      const updatedAt = getStepChangeTime(step?.updatedAt ?? null);
       applyChange({ type: 'step_completion', scanId, guideId, stepId, done, updatedAt });
     },
-    [applyChange, guideId, scanId],
+    [applyChange, guideId, queryClient, scanId],
   );
 
   return { steps, updateStepCompletion };

@@ -1,7 +1,7 @@
 import { useMutation, type UseMutationResult } from '@tanstack/react-query';
 import { useShallow } from 'zustand/react/shallow';
 import { setQueuedScanError, useScanQueueStore } from '@/stores/scanQueueStore';
-import { discardQueuedScans, enqueueScan } from '@/sync/scanQueue';
+import { cancelQueuedScan, enqueueScan } from '@/sync/scanQueue';
 import type { QueuedScan, ScanDraft } from '@/types/scan';
 import { useActiveSession } from './useActiveSession';
 
@@ -41,8 +41,9 @@ export function useResendQueuedScan(): UseMutationResult<void, Error, string> {
 }
 
 export function useDiscardQueuedScan(): UseMutationResult<void, Error, string> {
-  const { services } = useActiveSession();
+  const activeSession = useActiveSession();
   return useMutation({
-    mutationFn: (scanId) => discardQueuedScans(services.mediaStorage, ({ id }) => id === scanId),
+    mutationFn: (scanId) => cancelQueuedScan(activeSession, scanId),
+    onSettled: activeSession.syncNow,
   });
 }

@@ -8,15 +8,23 @@ export const useUnsyncedChangesStore = createPersistedStore<{ changes: UnsyncedC
 );
 
 function getTargetId(change: UnsyncedChange): string {
-  if (change.type === 'step_completion') return change.stepId;
-  return change.type === 'create_service_record' ? change.record.id : change.recordId;
+  switch (change.type) {
+    case 'step_completion':
+      return change.stepId;
+    case 'create_service_record':
+      return change.record.id;
+    case 'delete_service_record':
+      return change.recordId;
+    case 'delete_scan':
+      return change.scanId;
+  }
 }
 
 export function getUnsyncedChanges(): UnsyncedChange[] {
   return useUnsyncedChangesStore.getState().changes;
 }
 
-/** The change replaces an earlier one to the same step or record. */
+/** The change replaces an earlier one to the same step, record or scan. */
 export async function addUnsyncedChange(change: UnsyncedChange): Promise<void> {
   const otherChanges = getUnsyncedChanges().filter(
     (otherChange) => getTargetId(otherChange) !== getTargetId(change),

@@ -1,4 +1,10 @@
-import { focusManager, onlineManager, QueryObserver } from '@tanstack/react-query';
+import {
+  focusManager,
+  noop,
+  onlineManager,
+  QueryObserver,
+  type QueryClient,
+} from '@tanstack/react-query';
 import { createBackgroundTask } from './backgroundTask';
 import { createAccountQueries, queryKeys, type QueryDefinition } from './queries';
 import { pollUnfinishedScans, syncScanDetails } from './scanDetails';
@@ -7,9 +13,21 @@ import { submitStoredEntitlement } from './subscription';
 import type { SyncContext } from './syncContext';
 import { uploadPendingScans } from './uploadPendingScans';
 
+const FAILED_QUERY_RETRY_INTERVAL_MS = 30_000;
+
+/** An observed query is refetched on reconnection and on foreground. Returns the unsubscriber. */
+function observeQuery(queryClient: QueryClient, query: QueryDefinition<unknown>): () => void {
+  return new QueryObserver(queryClient, {
+    ...query,
+    refetchOnMount: 'always',
+    refetchInterval: ({ state }) =>
+      state.status === 'error' && onlineManager.isOnline() && FAILED_QUERY_RETRY_INTERVAL_MS,
+  }).subscribe(noop);
+}
+
 /**
  * Keeps the cache current and sends everything queued, until the session ends. Returns a function
- * that runs every task now, without waiting for its backoff.
+ * that sends and polls now, without waiting for a backoff.
  */
 export function startBackgroundSync(context: SyncContext): () => void {
   const { http, queryClient, signal } = context;
@@ -27,26 +45,28 @@ export function startBackgroundSync(context: SyncContext): () => void {
     startPolling();
   }
 
+  // A subscription can renew while the app stays in memory.
+  function startAllTasks(): void {
+    syncNow();
+    startEntitlement();
+  }
+
   const accountQueries: QueryDefinition<unknown>[] = Object.values(createAccountQueries(http));
   const unsubscribeFunctions = [
-    ...accountQueries.map((query) =>
-      new QueryObserver(queryClient, { ...query, refetchOnMount: 'always' }).subscribe(() => {}),
-    ),
+    ...accountQueries.map((query) => observeQuery(queryClient, query)),
     queryClient.getQueryCache().subscribe((event) => {
       if (event.type !== 'updated' || event.action.type !== 'success') return;
       const [resourceName] = event.query.queryKey;
       if (resourceName === queryKeys.scanSummaries[0]) startDetails();
       if (resourceName === queryKeys.scanDetails[0]) startPolling();
     }),
-    onlineManager.subscribe(syncNow),
-    onlineManager.subscribe(startEntitlement),
-    focusManager.subscribe((isFocused) => isFocused && syncNow()),
+    onlineManager.subscribe(startAllTasks),
+    focusManager.subscribe((isFocused) => isFocused && startAllTasks()),
   ];
   signal.addEventListener('abort', () =>
     unsubscribeFunctions.forEach((unsubscribe) => unsubscribe()),
   );
 
-  syncNow();
-  startEntitlement();
+  startAllTasks();
   return syncNow;
 }

@@ -4,9 +4,10 @@ import { createChunkedStorage, removeStorageKeys } from './chunkedStorage';
 
 /** Entries of another version are discarded and fetched again. */
 const CACHE_FORMAT_VERSION = '1';
+const CACHE_KEY_PREFIX = 'wearline:cache:';
 
 function getStoragePrefix(userId: string): string {
-  return `wearline:cache:${userId}`;
+  return CACHE_KEY_PREFIX + userId;
 }
 
 /** Loads the user's saved queries, then saves every change until `signal` aborts. */
@@ -24,6 +25,8 @@ export async function startCachePersistence(
     maxAge: Infinity,
   });
 
+  // Another account's cache remains when the process ended during its sign-out.
+  await removeStorageKeys(CACHE_KEY_PREFIX, prefix).catch(noop);
   // The server has everything in the cache, so a storage failure only costs a later download.
   await persister.restoreQueries(queryClient).catch(noop);
 

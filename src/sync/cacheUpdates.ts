@@ -1,5 +1,6 @@
 import type { Query, QueryClient, QueryKey } from '@tanstack/react-query';
 import type { Guide, Scan, ScanSummary, ServiceRecord, User } from '@/types/api';
+import { mergeGuides } from '@/utils/guides';
 import { toScanSummary } from '@/utils/scans';
 import { sortNewestFirst } from '@/utils/sorting';
 import { queryKeys } from './queries';
@@ -42,7 +43,9 @@ export function listCachedScans(queryClient: QueryClient): { scan: Scan; cachedA
 export async function cacheScan(queryClient: QueryClient, scan: Scan): Promise<void> {
   const cachedScan = getCachedScan(queryClient, scan.id);
   if (!cachedScan || cachedScan.updatedAt < scan.updatedAt) {
-    queryClient.setQueryData(queryKeys.scanDetail(scan.id), scan);
+    // `cacheGuide` leaves updatedAt unchanged, so the cached guide may be newer than the response's.
+    const guide = scan.guide && mergeGuides(cachedScan?.guide, scan.guide);
+    queryClient.setQueryData(queryKeys.scanDetail(scan.id), { ...scan, guide });
   }
 
   const cachedSummary = getCachedSummaries(queryClient)?.find(({ id }) => id === scan.id);
@@ -53,15 +56,18 @@ export async function cacheScan(queryClient: QueryClient, scan: Scan): Promise<v
         ({ createdAt }) => createdAt,
       ),
     );
-    if (scan.status === 'done' && cachedSummary?.status !== 'done') {
-      void queryClient.invalidateQueries({ queryKey: queryKeys.user });
-    }
+  }
+
+  const wasUnfinished = cachedSummary?.status !== 'done' || cachedScan?.status === 'analysing';
+  if (scan.status === 'done' && wasUnfinished) {
+    void queryClient.invalidateQueries({ queryKey: queryKeys.user });
   }
 }
 
 export function cacheGuide(queryClient: QueryClient, guide: Guide): void {
-  queryClient.setQueryData<Scan>(queryKeys.scanDetail(guide.scanId), (scan) =>
-    scan && guide.version >= (scan.guide?.version ?? 0) ? { ...scan, guide } : scan,
+  queryClient.setQueryData<Scan>(
+    queryKeys.scanDetail(guide.scanId),
+    (scan) => scan && { ...scan, guide: mergeGuides(scan.guide, guide) },
   );
 }
 

@@ -43,8 +43,11 @@ async function readEntries(prefix: string): Promise<[string, string][]> {
   return [...new Set(keys)].map((key) => [key, joinChunks(key, chunksByKey)]);
 }
 
-export async function removeStorageKeys(prefix: string): Promise<void> {
-  await AsyncStorage.multiRemove(await findStorageKeys(prefix));
+export async function removeStorageKeys(prefix: string, retainedPrefix?: string): Promise<void> {
+  const keys = await findStorageKeys(prefix);
+  const removedKeys = keys.filter((key) => !retainedPrefix || !key.startsWith(retainedPrefix));
+  // Android rejects an empty list.
+  if (removedKeys.length > 0) await AsyncStorage.multiRemove(removedKeys);
 }
 
 /** AsyncStorage for values of any length, under keys that start with `prefix`. */

@@ -85,6 +85,15 @@ it("does not restore another account's cache", async () => {
   expect(getCachedSummaries(queryClient)).toBeUndefined();
 });
 
+it("deletes the previous account's cache when another account signs in", async () => {
+  mockApi({ scans: [buildScan()] });
+  const { userId } = await launchAndCache(1);
+
+  await launchOffline({ userId: 'other-user' });
+
+  expect((await AsyncStorage.getAllKeys()).join()).not.toContain(userId);
+});
+
 it('removes a scan that was deleted on another phone', async () => {
   const api = mockApi({ scans: [buildScan()] });
   await launchAndCache(1);

@@ -60,3 +60,13 @@ export function createAccountQueries(http: HttpClient): AccountQueries {
     },
   };
 }
+
+/** Rejects when any request fails. */
+export async function refetchAccountQueries(queryClient: QueryClient): Promise<void> {
+  const { user, bikes, scanSummaries, serviceRecords } = queryKeys;
+  await Promise.all(
+    [user, bikes, scanSummaries, serviceRecords].map((queryKey) =>
+      queryClient.refetchQueries({ queryKey }, { throwOnError: true }),
+    ),
+  );
+}

@@ -1,5 +1,5 @@
 import { fetchScan } from '@/api/scans';
-import type { ScanSummary } from '@/types/api';
+import type { Scan, ScanSummary } from '@/types/api';
 import { getErrorCode } from '@/utils/errors';
 import {
   cacheScan,
@@ -20,6 +20,8 @@ const MIN_POLL_DELAY_MS = 200;
 const MAX_POLL_DELAY_MS = 15_000;
 /** Polling adds at most this fraction to the time that the rider has already waited. */
 const POLL_DELAY_FRACTION = 0.05;
+/** A later guide arrives with the next refetch of the summaries. */
+const GUIDE_POLL_TIMEOUT_MS = 600_000;
 
 async function refreshScan({ http, queryClient }: SyncContext, scanId: string): Promise<void> {
   try {
@@ -68,20 +70,31 @@ export async function syncScanDetails(context: SyncContext): Promise<void> {
   const outdatedScans = retainedScans.filter(
     ({ id, updatedAt }) => (getCachedScan(queryClient, id)?.updatedAt ?? '') < updatedAt,
   );
+  const errors: unknown[] = [];
   while (outdatedScans.length > 0 && !signal.aborted) {
     const batch = outdatedScans.splice(0, CONCURRENT_REQUEST_COUNT);
-    await Promise.all(batch.map(({ id }) => refreshScan(context, id)));
+    await Promise.all(
+      batch.map(({ id }) => refreshScan(context, id).catch((error: unknown) => errors.push(error))),
+    );
+    if (errors.some((error) => getErrorCode(error) === 'network_error')) break;
   }
+  if (errors.length > 0) throw errors[0];
+}
+
+function isPollRequired(scan: Scan, cachedAtMs: number): boolean {
+  if (scan.status === 'analysing') return true;
+  return scan.status === 'done' && !scan.guide && Date.now() - cachedAtMs < GUIDE_POLL_TIMEOUT_MS;
 }
 
 /** Refreshes the scans that await a diagnosis or a guide. Resolves to the delay until the next poll. */
 export async function pollUnfinishedScans(context: SyncContext): Promise<number | void> {
-  const unfinishedScans = listCachedScans(context.queryClient).filter(
-    ({ scan }) => scan.status === 'analysing' || (scan.status === 'done' && !scan.guide),
+  const unfinishedScans = listCachedScans(context.queryClient).filter(({ scan, cachedAtMs }) =>
+    isPollRequired(scan, cachedAtMs),
   );
   if (unfinishedScans.length === 0) return;
 
-  await Promise.all(unfinishedScans.map(({ scan }) => refreshScan(context, scan.id)));
+  // A failed request must not delay the other scans, and the delay below already grows.
+  await Promise.allSettled(unfinishedScans.map(({ scan }) => refreshScan(context, scan.id)));
 
   const waitedMs = Date.now() - Math.max(...unfinishedScans.map(({ cachedAtMs }) => cachedAtMs));
   return Math.min(Math.max(waitedMs * POLL_DELAY_FRACTION, MIN_POLL_DELAY_MS), MAX_POLL_DELAY_MS);

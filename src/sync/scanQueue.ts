@@ -1,6 +1,12 @@
 import { randomUUID } from 'expo-crypto';
 import type { LocalMediaStorage } from '@/services/localMediaStorage';
-import { addQueuedScan, getQueuedScans, removeQueuedScans } from '@/stores/scanQueueStore';
+import {
+  addQueuedScan,
+  getQueuedScans,
+  removeQueuedScans,
+  useScanQueueStore,
+} from '@/stores/scanQueueStore';
+import { addUnsyncedChange } from '@/stores/unsyncedChangesStore';
 import type { QueuedScan, ScanDraft } from '@/types/scan';
 import { AppError } from '@/utils/errors';
 import { getMediaFileName } from '@/utils/scans';
@@ -36,8 +42,10 @@ export async function enqueueScan(
  * The file of an uploaded scan stays until this is called, at the latest at the next launch, so
  * that a new Result shows it without a download.
  */
-export function deleteUnqueuedMedia(mediaStorage: LocalMediaStorage): Promise<void> {
-  return mediaStorage.deleteMediaExcept(getQueuedScans().map(getMediaFileName));
+export async function deleteUnqueuedMedia(mediaStorage: LocalMediaStorage): Promise<void> {
+  // A queue that could not be read may refer to any of the files.
+  if (!useScanQueueStore.persist.hasHydrated()) return;
+  await mediaStorage.deleteMediaExcept(getQueuedScans().map(getMediaFileName));
 }
 
 export async function discardQueuedScans(
@@ -45,4 +53,15 @@ export async function discardQueuedScans(
   isMatch: (scan: QueuedScan) => boolean,
 ): Promise<void> {
   await Promise.all([removeQueuedScans(isMatch), deleteUnqueuedMedia(mediaStorage)]);
+}
+
+/** The server has the scan if only the upload's response was lost, so it is deleted there too. */
+export async function cancelQueuedScan(
+  { userId, services }: SyncContext,
+  scanId: string,
+): Promise<void> {
+  await Promise.all([
+    discardQueuedScans(services.mediaStorage, ({ id }) => id === scanId),
+    addUnsyncedChange({ type: 'delete_scan', userId, scanId }),
+  ]);
 }

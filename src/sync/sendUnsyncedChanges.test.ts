@@ -74,11 +74,16 @@ it('drops the step completions of a replaced guide', async () => {
   await waitFor(() => expect(getUnsyncedChanges()).toEqual([]));
 });
 
-it('sends a service record again after a 5xx', async () => {
+it.each([
+  ['a 5xx', 500, buildApiError('internal_error')],
+  ['a rate limit', 429, buildApiError('rate_limited')],
+  ["a proxy's 404", 404, '<html>Not Found</html>'],
+  ["a proxy's 403 with a JSON body", 403, { code: 'ACCESS_DENIED' }],
+])('sends a service record again after %s', async (_description, status, body) => {
   const record = buildServiceRecord();
   mockApi();
   await addUnsyncedChange({ type: 'create_service_record', userId: USER_ID, record });
-  interceptApi().post('/service-records').reply(500, buildApiError('internal_error'));
+  interceptApi().post('/service-records').reply(status, body);
   const secondRequest = interceptApi().post('/service-records', record).reply(201, record);
 
   await launchSession();

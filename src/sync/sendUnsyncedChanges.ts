@@ -1,12 +1,18 @@
+import { noop } from '@tanstack/react-query';
 import { updateStepCompletion } from '@/api/guides';
+import { deleteScan } from '@/api/scans';
 import { createServiceRecord, deleteServiceRecord } from '@/api/serviceRecords';
 import { getUnsyncedChanges, removeUnsyncedChanges } from '@/stores/unsyncedChangesStore';
+import type { AppErrorCode } from '@/types/scan';
 import type { UnsyncedChange } from '@/types/unsyncedChange';
-import { ignoreNotFound, isRequestRefused } from '@/utils/errors';
+import { getErrorCode, ignoreNotFound } from '@/utils/errors';
 import { applyServiceRecordChanges } from '@/utils/unsyncedChanges';
-import { cacheGuide, updateCachedServiceRecords } from './cacheUpdates';
-import { queryKeys } from './queries';
+import { cacheGuide, removeCachedScans, updateCachedServiceRecords } from './cacheUpdates';
+import { refetchAccountQueries } from './queries';
 import type { SyncContext } from './syncContext';
+
+/** Any other 4xx, such as a rate limit or a proxy's own, must not discard the rider's change. */
+const PERMANENT_ERROR_CODES: AppErrorCode[] = ['not_found', 'validation_failed'];
 
 async function sendChange(
   { http, queryClient }: SyncContext,
@@ -26,6 +32,9 @@ async function sendChange(
       return updateCachedServiceRecords(queryClient, (records) =>
         applyServiceRecordChanges(records, [change]),
       );
+    case 'delete_scan':
+      await deleteScan(http, change.scanId).catch(ignoreNotFound);
+      return removeCachedScans(queryClient, ({ id }) => id === change.scanId);
   }
 }
 
@@ -36,9 +45,9 @@ export async function sendUnsyncedChanges(context: SyncContext): Promise<void> {
     try {
       await sendChange(context, change);
     } catch (error) {
-      if (!isRequestRefused(error)) throw error;
+      if (!PERMANENT_ERROR_CODES.includes(getErrorCode(error))) throw error;
       // The guide was replaced or the bike deleted: the change is void and the cache out of date.
-      void context.queryClient.invalidateQueries({ queryKey: queryKeys.scanSummaries });
+      refetchAccountQueries(context.queryClient).catch(noop);
     }
     await removeUnsyncedChanges((unsyncedChange) => unsyncedChange === change);
   }

@@ -8,7 +8,8 @@ import { File } from 'expo-file-system';
 import { getQueuedScans } from '@/stores/scanQueueStore';
 import { useSessionStore } from '@/stores/sessionStore';
 import { getCachedSummaries } from './cacheUpdates';
-import { discardQueuedScans, enqueueScan } from './scanQueue';
+import { queryKeys } from './queries';
+import { cancelQueuedScan, enqueueScan } from './scanQueue';
 
 const OTHER_USER_ID = '33333333-3333-4333-8333-333333333333';
 const PHOTO_DRAFT = {
@@ -160,12 +161,39 @@ it('keeps a scan through a 401 and uploads it when its user signs in again', asy
 it('deletes a scan that the rider discarded during its upload', async () => {
   const session = await launchSession();
   const scanId = await enqueuePhoto(session);
-  acceptUpload(scanId, () => discardQueuedScans(session.services.mediaStorage, () => true));
+  acceptUpload(scanId, () => cancelQueuedScan(session, scanId));
   const deletion = interceptApi().delete(`/scans/${scanId}`).reply(204);
 
   session.syncNow();
 
   await waitFor(() => expect(deletion.isDone()).toBe(true));
+});
+
+it('deletes a scan that the rider discarded after a lost response', async () => {
+  setPhoneOnline(false);
+  const session = await launchSession();
+  const scanId = await enqueuePhoto(session);
+  api.scans = [buildAnalysingScan({ id: scanId })];
+  interceptApi()
+    .delete(`/scans/${scanId}`)
+    .reply(204, () => void (api.scans = []));
+
+  await cancelQueuedScan(session, scanId);
+  setPhoneOnline(true);
+
+  await waitFor(() => expect(getCachedSummaries(session.queryClient)).toEqual([]));
+});
+
+it('refetches the bikes after an upload for a deleted bike', async () => {
+  const session = await launchSession();
+  await waitUntilFetched(session);
+  await enqueuePhoto(session);
+  api.bikes = [];
+  interceptApi().post('/scans').reply(404, buildApiError('not_found'));
+
+  session.syncNow();
+
+  await waitFor(() => expect(session.queryClient.getQueryData(queryKeys.bikes)).toEqual([]));
 });
 
 it('rejects with storage_full and keeps earlier scans when the queue cannot be written', async () => {

@@ -1,3 +1,4 @@
+import { noop } from '@tanstack/react-query';
 import { createMeasurement, deleteScan, uploadScan } from '@/api/scans';
 import { getQueuedScans, removeQueuedScans, setQueuedScanError } from '@/stores/scanQueueStore';
 import type { Scan } from '@/types/api';
@@ -5,7 +6,7 @@ import type { QueuedScan } from '@/types/scan';
 import { AppError, getErrorCode, isRequestRefused } from '@/utils/errors';
 import { getMediaFileName } from '@/utils/scans';
 import { cacheScan } from './cacheUpdates';
-import { queryKeys } from './queries';
+import { refetchAccountQueries } from './queries';
 import type { SyncContext } from './syncContext';
 
 const MIME_TYPES = { photo: 'image/jpeg', audio: 'audio/mp4' };
@@ -42,8 +43,8 @@ async function uploadPendingScan(context: SyncContext, queuedScan: QueuedScan): 
     if (errorCode !== 'media_lost' && !isRequestRefused(error)) throw error;
 
     await setQueuedScanError(queuedScan.id, errorCode);
-    // A refusal can mean that the cached quota or plan is out of date.
-    void context.queryClient.invalidateQueries({ queryKey: queryKeys.user });
+    // A refusal can mean that the cached quota, plan or bikes are out of date.
+    refetchAccountQueries(context.queryClient).catch(noop);
   }
 }
 

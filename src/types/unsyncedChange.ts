@@ -12,7 +12,8 @@ export interface StepCompletionChange {
 export type Change =
   | StepCompletionChange
   | { type: 'create_service_record'; record: ServiceRecord }
-  | { type: 'delete_service_record'; recordId: string };
+  | { type: 'delete_service_record'; recordId: string }
+  | { type: 'delete_scan'; scanId: string };
 
 /** An edit that the app already shows and the server has not confirmed. */
 export type UnsyncedChange = Change & { userId: string };

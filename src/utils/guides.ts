@@ -12,3 +12,17 @@ export function formatMinutes(totalMinutes: number): string {
   if (hours === 0) return `${minutes} min`;
   return minutes === 0 ? `${hours} h` : `${hours} h ${minutes} min`;
 }
+
+/** Responses can arrive out of order: the higher version wins, and within it each step's later change. */
+export function mergeGuides(cachedGuide: Guide | null | undefined, receivedGuide: Guide): Guide {
+  if (!cachedGuide) return receivedGuide;
+  if (cachedGuide.version > receivedGuide.version) return cachedGuide;
+
+  const steps = receivedGuide.steps.map((step) => {
+    const cachedStep = cachedGuide.steps.find(({ id }) => id === step.id);
+    return cachedStep?.updatedAt && cachedStep.updatedAt > (step.updatedAt ?? '')
+      ? cachedStep
+      : step;
+  });
+  return { ...receivedGuide, steps };
+}

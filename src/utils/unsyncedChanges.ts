@@ -2,13 +2,19 @@ import type { Guide, ServiceRecord } from '@/types/api';
 import type { Change } from '@/types/unsyncedChange';
 import { sortNewestFirst } from './sorting';
 
-/** The guide with each unsynced completion that is newer than the server's. */
+/** Never before the step's last change, which would otherwise win on a phone whose clock is behind. */
+export function getStepChangeTime(lastUpdatedAt: string | null): string {
+  const now = new Date().toISOString();
+  return lastUpdatedAt && lastUpdatedAt > now ? lastUpdatedAt : now;
+}
+
+/** The guide with each unsynced completion that the server will accept: none older than its step. */
 export function applyStepChanges(guide: Guide, changes: readonly Change[]): Guide {
   const stepChanges = changes.filter((change) => change.type === 'step_completion');
   const steps = guide.steps.map((step) => {
     const change = stepChanges.find(({ stepId }) => stepId === step.id);
-    const isChangeNewer = change && (step.updatedAt === null || change.updatedAt > step.updatedAt);
-    return isChangeNewer ? { ...step, done: change.done, updatedAt: change.updatedAt } : step;
+    const isApplicable = change && change.updatedAt >= (step.updatedAt ?? '');
+    return isApplicable ? { ...step, done: change.done, updatedAt: change.updatedAt } : step;
   });
   return { ...guide, steps };
 }

@@ -1,0 +1,51 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { buildQueuedScan } from '@test/factories';
+import { createCapturedFile, setPhoneOnline } from '@test/phone';
+import { launchSession } from '@test/testSession';
+import { getQueuedScans, useScanQueueStore } from '@/stores/scanQueueStore';
+import { enqueueScan } from './scanQueue';
+
+const QUEUE_KEY = useScanQueueStore.persist.getOptions().name;
+
+beforeEach(() => setPhoneOnline(false));
+
+function enqueuePhoto(session) {
+  return enqueueScan(session, buildQueuedScan(), createCapturedFile());
+}
+
+async function launchWithFailedQueueRead() {
+  const getItem = AsyncStorage.getItem.getMockImplementation();
+  AsyncStorage.getItem.mockImplementation((key) =>
+    key === QUEUE_KEY ? Promise.reject(new Error('SQLITE_IOERR')) : getItem(key),
+  );
+  const session = await launchSession();
+  AsyncStorage.getItem.mockImplementation(getItem);
+  return session;
+}
+
+it('keeps queued media when the queue cannot be read at launch', async () => {
+  const scanId = await enqueuePhoto(await launchSession());
+
+  await launchWithFailedQueueRead();
+
+  const { services } = await launchSession();
+  expect(services.mediaStorage.getMediaUri(`${scanId}.jpg`)).not.toBeNull();
+});
+
+it('does not overwrite a queue that could not be read', async () => {
+  const scanId = await enqueuePhoto(await launchSession());
+
+  await enqueuePhoto(await launchWithFailedQueueRead()).catch(() => {});
+
+  await launchSession();
+  expect(getQueuedScans()).toMatchObject([{ id: scanId }]);
+});
+
+it('replaces a queue whose saved value is not JSON', async () => {
+  await AsyncStorage.setItem(QUEUE_KEY, '{"state":');
+
+  const scanId = await enqueuePhoto(await launchSession());
+
+  await launchSession();
+  expect(getQueuedScans()).toMatchObject([{ id: scanId }]);
+});
