@@ -22,9 +22,9 @@ export type RootStackParamList = {
   BikeForm: { bikeId?: string };
 
   /** With `photoUri`, starts at the preview of that photo. */
-  PhotoScan: { bikeId: string; partId?: PartId; photoUri?: string };
+  PhotoScan: { bikeId: string; partId?: PartId; note?: string; photoUri?: string };
 
-  SoundScan: { bikeId: string; partId?: PartId };
+  SoundScan: { bikeId: string; partId?: PartId; note?: string };
 
   Measurement: { bikeId: string; partId?: PartId };
 

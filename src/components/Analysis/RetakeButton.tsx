@@ -14,14 +14,7 @@ const RETAKE_ACTIONS = {
 export function RetakeButton({ scan }: { scan: Scan | QueuedScan }): ReactElement {
   const navigation = useRootNavigation();
   const { routeName, label, icon } = RETAKE_ACTIONS[scan.kind];
+  const params = { bikeId: scan.bikeId, partId: getPartId(scan), note: scan.note ?? undefined };
 
-  return (
-    <Button
-      label={label}
-      icon={icon}
-      onPress={() =>
-        navigation.replace(routeName, { bikeId: scan.bikeId, partId: getPartId(scan) })
-      }
-    />
-  );
+  return <Button label={label} icon={icon} onPress={() => navigation.replace(routeName, params)} />;
 }

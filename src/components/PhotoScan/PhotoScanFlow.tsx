@@ -17,6 +17,7 @@ type Step =
 interface PhotoScanFlowProps {
   bike: Bike;
   initialPartId?: PartId;
+  initialNote?: string;
   initialPhotoUri?: string;
 }
 
@@ -24,11 +25,12 @@ interface PhotoScanFlowProps {
 export function PhotoScanFlow({
   bike,
   initialPartId = 'chain',
+  initialNote = '',
   initialPhotoUri,
 }: PhotoScanFlowProps): ReactElement {
   const navigation = useRootNavigation();
   const [part, setPart] = useState(getPartFields(initialPartId));
-  const [note, setNote] = useState('');
+  const [note, setNote] = useState(initialNote);
   const [step, setStep] = useState<Step>(
     initialPhotoUri
       ? { name: 'preview', photoUri: initialPhotoUri, source: 'library' }

@@ -1,9 +1,9 @@
-import { BIKE_ID, buildBike, buildUser, USER_ID } from '@test/factories';
+import { BIKE_ID, buildAnalysingScan, buildBike, buildUser, USER_ID } from '@test/factories';
 import { selectOption } from '@test/forms';
 import { mockImageManipulator } from '@test/imageManipulator';
 import { mockApi } from '@test/mockApi';
 import { openPhotoScan, PICKED_PHOTO, typeNote } from '@test/photoScan';
-import { pressButton, renderSignedInApp } from '@test/renderApp';
+import { openTab, pressButton, renderSignedInApp } from '@test/renderApp';
 import { screen, waitFor } from '@testing-library/react-native';
 import { getPendingResultAsync, launchImageLibraryAsync } from 'expo-image-picker';
 import { deviceMediaStorage } from '@/services/localMediaStorage';
@@ -156,6 +156,23 @@ describe('preview', () => {
 
     expect(await screen.findByText(/Your phone is out of space/)).toBeOnTheScreen();
     expect(screen.getByRole('button', { name: 'Analyse' })).toBeEnabled();
+  });
+
+  it('starts a retake with the note of the unrecognised scan', async () => {
+    const scan = buildAnalysingScan({
+      status: 'failed',
+      errorCode: 'unrecognised',
+      note: 'It skips',
+    });
+    mockApi({ scans: [scan] });
+    await renderSignedInApp();
+    await openTab('History');
+    await pressButton(/^Chain/);
+
+    await pressButton('Retake photo');
+    await pressButton('Library');
+
+    expect(await screen.findByDisplayValue('It skips')).toBeOnTheScreen();
   });
 
   it('asks before closing discards a note', async () => {

@@ -5,9 +5,16 @@ import type { RootScreenProps } from '@/types/navigation';
 import { PhotoScanFlow } from './PhotoScanFlow';
 
 export function PhotoScanScreen({ route }: RootScreenProps<'PhotoScan'>): ReactElement {
-  const { bikeId, partId, photoUri } = route.params;
+  const { bikeId, partId, note, photoUri } = route.params;
   const bike = useBike(bikeId);
 
   if (!bike) return <DeletedBikeScreen title="Photo scan" />;
-  return <PhotoScanFlow bike={bike} initialPartId={partId} initialPhotoUri={photoUri} />;
+  return (
+    <PhotoScanFlow
+      bike={bike}
+      initialPartId={partId}
+      initialNote={note}
+      initialPhotoUri={photoUri}
+    />
+  );
 }

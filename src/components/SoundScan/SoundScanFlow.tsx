@@ -28,9 +28,14 @@ import type { NoiseDetails, SoundArea } from './soundOptions';
 interface SoundScanFlowProps {
   bike: Bike;
   initialArea: SoundArea;
+  initialNote?: string;
 }
 
-export function SoundScanFlow({ bike, initialArea }: SoundScanFlowProps): ReactElement {
+export function SoundScanFlow({
+  bike,
+  initialArea,
+  initialNote = '',
+}: SoundScanFlowProps): ReactElement {
   const navigation = useRootNavigation();
   const { systemSettings } = useServices();
   const isPro = useUser().data?.isPro;
@@ -40,7 +45,7 @@ export function SoundScanFlow({ bike, initialArea }: SoundScanFlowProps): ReactE
     area: initialArea,
     noiseCondition: 'unknown',
   });
-  const [note, setNote] = useState('');
+  const [note, setNote] = useState(initialNote);
   const hasRecording = state.status === 'recording' || state.status === 'recorded';
   const discardGuard = useDiscardGuard(hasRecording || note.trim() !== '');
 

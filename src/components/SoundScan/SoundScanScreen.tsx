@@ -6,8 +6,9 @@ import { getInitialArea } from './soundOptions';
 import { SoundScanFlow } from './SoundScanFlow';
 
 export function SoundScanScreen({ route }: RootScreenProps<'SoundScan'>): ReactElement {
-  const bike = useBike(route.params.bikeId);
+  const { bikeId, partId, note } = route.params;
+  const bike = useBike(bikeId);
 
   if (!bike) return <DeletedBikeScreen title="Sound scan" />;
-  return <SoundScanFlow bike={bike} initialArea={getInitialArea(route.params.partId)} />;
+  return <SoundScanFlow bike={bike} initialArea={getInitialArea(partId)} initialNote={note} />;
 }
