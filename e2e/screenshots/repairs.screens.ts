@@ -27,7 +27,7 @@ test('recording, editing and deleting a repair', async ({ api, page, phone }) =>
   await phone.restart();
   await phone.openTab('History');
   await phone.findText('Front tire replaced').click();
-  await page.getByRole('button', { name: 'Delete repair' }).scrollIntoViewIfNeeded();
+  await expect(phone.findText('Edit repair')).toBeVisible();
   await captureScreen(page, 'repair-edit');
   await phone.tapButton('Delete repair');
   await expect(phone.findText('Delete this repair?')).toBeVisible();

@@ -25,7 +25,7 @@ export function LinkSentView({ email, onChangeEmail }: LinkSentViewProps): React
       <EmptyView
         icon="email-check-outline"
         title="Check your e-mail"
-        message={`We sent a link to\n${email}\n\nOpen it on this phone. It works once, for ${SIGN_IN_LINK_LIFETIME_MINUTES} minutes.`}
+        message={`We sent a link to\n${email}\n\nOpen it on this phone.\nIt works once, for ${SIGN_IN_LINK_LIFETIME_MINUTES} minutes.`}
       >
         <FieldMessage error={requestLink.error && getErrorMessage(requestLink.error)} />
         <Button

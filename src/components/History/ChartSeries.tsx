@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { G, Path } from 'react-native-svg';
 import { colors } from '@/theme';
+import type { WearLevel } from '@/types/api';
 import type { DoneScanSummary } from '@/types/scan';
 import { type ChartScale, createLinePath } from '@/utils/chartScale';
 import { getTrendLines, isMeasurement, type Trend } from '@/utils/trends';
@@ -27,7 +28,18 @@ function createMarkerPath(scan: DoneScanSummary, scale: ChartScale, radius: numb
   return `M${x - radius} ${y}${arc} ${x + radius} ${y}${arc} ${x - radius} ${y}Z`;
 }
 
-/** The markers of one wear level share one path, so a long series adds no native views. */
+/** Estimates come first, so that a measurement covers an estimate at the same position. */
+function groupMarkers(scans: DoneScanSummary[]): { level: WearLevel; scans: DoneScanSummary[] }[] {
+  return [scans.filter((scan) => !isMeasurement(scan)), scans.filter(isMeasurement)].flatMap(
+    (sameShapeScans) =>
+      WEAR_BANDS.map(({ level }) => ({
+        level,
+        scans: sameShapeScans.filter(({ wearLevel }) => wearLevel === level),
+      })),
+  );
+}
+
+/** Markers of one shape and wear level share one path, so a long series adds no native views. */
 export function ChartSeries({ trend, scale }: ChartSeriesProps): ReactElement {
   const { markerRadius, markerOutlineWidth, lineWidth } =
     trend.scans.length > MAX_SPARSE_POINT_COUNT ? DENSE_STYLE : SPARSE_STYLE;
@@ -44,13 +56,10 @@ export function ChartSeries({ trend, scale }: ChartSeriesProps): ReactElement {
           strokeLinejoin="round"
         />
       ))}
-      {WEAR_BANDS.map(({ level }) => (
+      {groupMarkers(trend.scans).map(({ level, scans }, index) => (
         <Path
-          key={level}
-          d={trend.scans
-            .filter(({ wearLevel }) => wearLevel === level)
-            .map((scan) => createMarkerPath(scan, scale, markerRadius))
-            .join('')}
+          key={index}
+          d={scans.map((scan) => createMarkerPath(scan, scale, markerRadius)).join('')}
           fill={colors[level]}
           stroke={colors.card}
           strokeWidth={markerOutlineWidth}

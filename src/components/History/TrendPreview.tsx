@@ -90,6 +90,7 @@ export function TrendPreview({ trend, isBikeNamed, onPress }: TrendPreviewProps)
 
 const styles = StyleSheet.create({
   card: {
+    flexGrow: 1,
     minWidth: 148,
     borderWidth: 1,
     borderColor: colors.outline,

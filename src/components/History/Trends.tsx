@@ -76,5 +76,5 @@ export function Trends({ history, bikeId, partId, onSelect }: TrendsProps): Reac
 const styles = StyleSheet.create({
   section: { gap: spacing.md, paddingTop: spacing.md },
   previewList: { marginHorizontal: -spacing.gutter },
-  previews: { gap: spacing.sm, paddingHorizontal: spacing.gutter },
+  previews: { flexGrow: 1, gap: spacing.sm, paddingHorizontal: spacing.gutter },
 });

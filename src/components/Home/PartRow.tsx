@@ -92,5 +92,5 @@ export function PartRow({ bike, condition, onPress }: PartRowProps): ReactElemen
 }
 
 const styles = StyleSheet.create({
-  status: { alignItems: 'center', gap: 2 },
+  status: { alignItems: 'flex-start', gap: 2 },
 });

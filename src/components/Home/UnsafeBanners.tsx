@@ -6,7 +6,6 @@ import type { ScanHistory } from '@/hooks/useScanHistory';
 import type { Bike } from '@/types/api';
 import type { PartCondition } from '@/utils/partConditions';
 import { getPartId, getPartLabel } from '@/utils/parts';
-import { joinDetails } from '@/utils/text';
 import { findUnresolvedUnsafeScans } from '@/utils/unsafeScans';
 
 interface UnsafeBannersProps {
@@ -32,7 +31,7 @@ export function UnsafeBanners({ bike, conditions, history }: UnsafeBannersProps)
       {unsafeScans.map((scan) => (
         <UnsafeBanner
           key={scan.id}
-          message={joinDetails(getPartLabel(getPartId(scan), bike), scan.headline)}
+          message={[getPartLabel(getPartId(scan), bike), scan.headline].join('\n')}
           onPress={() => navigation.navigate('Scan', { scanId: scan.id })}
         />
       ))}

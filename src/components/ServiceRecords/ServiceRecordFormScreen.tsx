@@ -6,12 +6,14 @@ import {
   DeletedBikeScreen,
   DiscardChangesModal,
   FormContent,
+  IconButton,
   Screen,
 } from '@/components/shared';
 import { useBike } from '@/hooks/useBikes';
 import { useIsOnline } from '@/hooks/useDeviceState';
 import { useDiscardGuard } from '@/hooks/useDiscardGuard';
 import { useServiceRecordForm } from '@/hooks/useServiceRecordForm';
+import { colors } from '@/theme';
 import type { RootScreenProps } from '@/types/navigation';
 import { getPartLabel } from '@/utils/parts';
 import { joinDetails } from '@/utils/text';
@@ -50,6 +52,15 @@ export function ServiceRecordFormScreen({
 
   if (!bike) return <DeletedBikeScreen title={title} />;
 
+  const deleteButton = form.editedRecord && (
+    <IconButton
+      icon="trash-can-outline"
+      label="Delete repair"
+      color={colors.danger}
+      onPress={() => setIsConfirmingDeletion(true)}
+    />
+  );
+
   return (
     <Screen
       header={
@@ -57,6 +68,7 @@ export function ServiceRecordFormScreen({
           title={title}
           subtitle={joinDetails(getPartLabel(partId, bike), bike.nickname)}
           onClose={navigation.goBack}
+          trailing={deleteButton}
         />
       }
       footer={
@@ -68,14 +80,6 @@ export function ServiceRecordFormScreen({
     >
       <FormContent>
         <ServiceRecordFields form={form} />
-        {form.editedRecord && (
-          <Button
-            label="Delete repair"
-            icon="trash-can-outline"
-            variant="destructive"
-            onPress={() => setIsConfirmingDeletion(true)}
-          />
-        )}
       </FormContent>
       <DiscardChangesModal guard={discardGuard} />
       {form.editedRecord && (

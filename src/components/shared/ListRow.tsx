@@ -1,11 +1,13 @@
 import type { ReactElement, ReactNode } from 'react';
-import { type AccessibilityProps, StyleSheet, View } from 'react-native';
+import { type AccessibilityProps, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { TouchableRipple } from 'react-native-paper';
 
 import { type Color, colors, spacing } from '@/theme';
 
 import { AppText } from './AppText';
 import { Icon } from './Icon';
+
+const MIN_TEXT_WIDTH = 128;
 
 interface ListRowProps extends AccessibilityProps {
   title: string;
@@ -34,11 +36,12 @@ export function ListRow({
   isDisabled = false,
   ...containerProps
 }: ListRowProps): ReactElement {
+  const { fontScale } = useWindowDimensions();
   const content = (
     <View style={styles.row}>
       {leading}
       <View style={styles.body}>
-        <View style={styles.text}>
+        <View style={[styles.text, { flexBasis: MIN_TEXT_WIDTH * fontScale }]}>
           <AppText variant="bodyMedium" color={titleColor}>
             {title}
           </AppText>
@@ -83,6 +86,6 @@ const styles = StyleSheet.create({
     columnGap: spacing.sm,
     rowGap: spacing.xs,
   },
-  text: { flexGrow: 1, flexShrink: 1, flexBasis: 128 },
+  text: { flexGrow: 1, flexShrink: 1 },
   chevron: { marginHorizontal: -6 },
 });

@@ -97,6 +97,7 @@ const styles = StyleSheet.create({
     gap: spacing.md,
     minHeight: sizes.control,
     paddingHorizontal: spacing.lg,
+    paddingVertical: spacing.sm,
   },
   itemLabel: { flexShrink: 1 },
 });
