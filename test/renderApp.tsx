@@ -24,8 +24,12 @@ export function restartApp(serviceOverrides: Partial<AppServices> = {}) {
   renderApp(serviceOverrides);
 }
 
+export function findButton(name: string | RegExp) {
+  return screen.findByRole('button', { name });
+}
+
 export async function pressButton(name: string | RegExp) {
-  await userEvent.press(await screen.findByRole('button', { name }));
+  await userEvent.press(await findButton(name));
 }
 
 /** userEvent holds a press in real time, which a slow render turns into the tab's long press. */

@@ -1,14 +1,10 @@
 import { BIKE_ID, buildBike, buildQueuedScan, buildScan } from '@test/factories';
-import { fillFields } from '@test/forms';
+import { fillFields, selectOption } from '@test/forms';
 import { buildApiError, interceptApi, mockApi } from '@test/mockApi';
 import { setPhoneOnline } from '@test/phone';
 import { openTab, pressButton, renderSignedInApp } from '@test/renderApp';
-import { screen, userEvent, waitFor } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 import { addQueuedScan } from '@/stores/scanQueueStore';
-
-async function pressOption(name: string) {
-  await userEvent.press(await screen.findByRole('radio', { name }));
-}
 
 describe('the first bike', () => {
   beforeEach(async () => {
@@ -30,10 +26,10 @@ describe('the first bike', () => {
       .reply(201, buildBike());
 
     await fillFields({ Nickname: ' Commuter ', 'Make (optional)': 'Tern' });
-    await pressOption('Hub');
+    await selectOption('Hub');
     await pressButton('More details');
-    await pressOption('Rim');
-    await pressOption('Belt');
+    await selectOption('Rim');
+    await selectOption('Belt');
     await pressButton('Add bike');
 
     expect(await screen.findByLabelText('History')).toBeOnTheScreen();
@@ -63,8 +59,8 @@ describe('the first bike', () => {
   });
 
   it('clears an option that is pressed again', async () => {
-    await pressOption('Mid');
-    await pressOption('Mid');
+    await selectOption('Mid');
+    await selectOption('Mid');
 
     expect(screen.getByRole('radio', { name: 'Mid' })).not.toBeChecked();
   });

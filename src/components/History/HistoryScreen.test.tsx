@@ -6,11 +6,12 @@ import {
   buildUnsafeScan,
   buildUser,
 } from '@test/factories';
+import { selectOption } from '@test/forms';
 import { type ApiState, mockApi } from '@test/mockApi';
 import { setPhoneOnline } from '@test/phone';
-import { openTab, pressButton, renderSignedInApp } from '@test/renderApp';
+import { findButton, openTab, pressButton, renderSignedInApp } from '@test/renderApp';
 import { buildResult } from '@test/resultFactories';
-import { act, screen, userEvent } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 import { addQueuedScan } from '@/stores/scanQueueStore';
 
 const weekender = buildBike({ id: 'weekender-id', nickname: 'Weekender' });
@@ -21,14 +22,6 @@ async function renderHistory(state: Partial<ApiState>) {
   await renderSignedInApp();
   await openTab('History');
   return api;
-}
-
-async function selectOption(name: string | RegExp) {
-  await userEvent.press(await screen.findByRole('radio', { name }));
-}
-
-function findButton(name: string | RegExp) {
-  return screen.findByRole('button', { name });
 }
 
 describe('timeline', () => {

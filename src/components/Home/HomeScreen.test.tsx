@@ -7,9 +7,10 @@ import {
   buildUser,
   getDateDaysAgo,
 } from '@test/factories';
+import { selectOption } from '@test/forms';
 import { mockApi } from '@test/mockApi';
 import { setPhoneOnline } from '@test/phone';
-import { pressButton, renderSignedInApp } from '@test/renderApp';
+import { findButton, pressButton, renderSignedInApp } from '@test/renderApp';
 import { buildResult } from '@test/resultFactories';
 import { screen, userEvent, waitFor } from '@testing-library/react-native';
 import { updatePreferences } from '@/stores/preferencesStore';
@@ -18,10 +19,6 @@ import { addQueuedScan } from '@/stores/scanQueueStore';
 const UNSAFE_TITLE = 'Do not ride until fixed';
 const FRONT_PADS = { component: 'brake_pads', wheelPosition: 'front' } as const;
 const weekender = buildBike({ id: 'weekender-id', nickname: 'Weekender' });
-
-function findButton(name: string | RegExp) {
-  return screen.findByRole('button', { name });
-}
 
 describe('states', () => {
   it('suggests a photo of the chain for a bike without scans', async () => {
@@ -123,7 +120,7 @@ describe('parts', () => {
     await renderSignedInApp();
 
     await pressButton('Commuter, change bike');
-    await userEvent.press(await screen.findByRole('radio', { name: /Weekender/ }));
+    await selectOption(/Weekender/);
 
     expect(await findButton(/^Chain · Good · Wear 12/)).toBeOnTheScreen();
   });

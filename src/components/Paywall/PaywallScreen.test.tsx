@@ -1,9 +1,10 @@
 import { createMockBilling, ENTITLEMENT } from '@test/billing';
 import { buildUser } from '@test/factories';
+import { selectOption } from '@test/forms';
 import { buildApiError, interceptApi, mockApi } from '@test/mockApi';
 import { setPhoneOnline } from '@test/phone';
 import { openTab, pressButton, renderSignedInApp } from '@test/renderApp';
-import { screen, userEvent } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import { BillingError, unavailableBillingService, type BillingService } from '@/services/billing';
 
 const PRO_USER = buildUser({ isPro: true });
@@ -35,7 +36,7 @@ it('purchases the selected plan', async () => {
   interceptApi().post('/subscription').reply(200, PRO_USER);
   await openPaywall(billing);
 
-  await userEvent.press(await screen.findByRole('radio', { name: /Monthly/ }));
+  await selectOption(/Monthly/);
   await pressPurchase();
 
   await screen.findByText('Pro is on');

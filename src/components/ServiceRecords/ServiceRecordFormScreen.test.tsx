@@ -1,8 +1,9 @@
 import { buildServiceRecord, buildUnsafeScan, getDateDaysAgo } from '@test/factories';
+import { selectOption } from '@test/forms';
 import { mockApi } from '@test/mockApi';
 import { setPhoneOnline } from '@test/phone';
 import { openTab, pressButton, renderSignedInApp } from '@test/renderApp';
-import { fireEvent, screen, userEvent } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 import { getUnsyncedChanges } from '@/stores/unsyncedChangesStore';
 
 jest.mock('@react-native-community/datetimepicker', () => {
@@ -59,7 +60,7 @@ it('saves one record after a double tap', async () => {
 it('warns that a service does not clear a part that must be replaced', async () => {
   await openFormFromResult();
 
-  await userEvent.press(await screen.findByRole('radio', { name: /Serviced/ }));
+  await selectOption(/Serviced/);
 
   expect(await screen.findByText('This won’t clear “Do not ride”')).toBeOnTheScreen();
 });
