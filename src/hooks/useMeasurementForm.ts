@@ -40,8 +40,9 @@ export function useMeasurementForm(bikeId: string, initialPartId: PartId): Measu
 
   function submit(onQueued: (scanId: string) => void): void {
     setSubmittedPart(part);
-    if (!measurement) return;
+    // The keyboard would cover an error below the focused field.
     Keyboard.dismiss();
+    if (!measurement) return;
     enqueueScan.mutate(
       { draft: { ...measurement, kind: 'measurement', bikeId, note: null } },
       { onSuccess: (scanId) => onQueued(scanId) },
