@@ -25,8 +25,8 @@ export async function createBrowserMediaStorage(): Promise<LocalMediaStorage> {
       if (file) form.append('media', new Blob([file.blob], { type: mimeType }), fileName);
     },
 
-    async deleteMediaExcept(retainedFileNames) {
-      const fileNames = [...files.keys()].filter((name) => !retainedFileNames.includes(name));
+    async deleteMedia(isMatch) {
+      const fileNames = [...files.keys()].filter(isMatch);
       fileNames.forEach((fileName) => files.delete(fileName));
       await Promise.all(fileNames.map((fileName) => del(fileName)));
     },

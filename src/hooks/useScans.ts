@@ -7,7 +7,7 @@ import {
 import { deleteScan, fetchScan, moveScan, retryScan } from '@/api/scans';
 import { cacheScan, removeCachedScans } from '@/sync/cacheUpdates';
 import { createAccountQueries, queryKeys } from '@/sync/queries';
-import { discardQueuedScans } from '@/sync/scanQueue';
+import { discardLocalScan } from '@/sync/scanQueue';
 import type { Scan, ScanSummary } from '@/types/api';
 import { ignoreNotFound } from '@/utils/errors';
 import { useActiveSession } from './useActiveSession';
@@ -61,7 +61,7 @@ export function useDeleteScan(): UseMutationResult<void, Error, string> {
     mutationFn: (scanId) => deleteScan(http, scanId).catch(ignoreNotFound),
     onSuccess: async (_result, scanId) => {
       await removeCachedScans(queryClient, ({ id }) => id === scanId);
-      await discardQueuedScans(services.mediaStorage, ({ id }) => id === scanId);
+      await discardLocalScan(services.mediaStorage, scanId);
       void queryClient.invalidateQueries({ queryKey: queryKeys.serviceRecords });
     },
   });

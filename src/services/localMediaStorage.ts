@@ -10,7 +10,7 @@ export interface LocalMediaStorage {
   getMediaUri(fileName: string): string | null;
   /** Adds the file to a multipart request as its `media` part. */
   appendMediaPart(form: FormData, fileName: string, mimeType: string): void;
-  deleteMediaExcept(retainedFileNames: string[]): Promise<void>;
+  deleteMedia(isMatch: (fileName: string) => boolean): Promise<void>;
 }
 
 function getMediaDirectory(): Directory {
@@ -38,9 +38,9 @@ export const deviceMediaStorage: LocalMediaStorage = {
     form.append('media', { uri: getMediaFile(fileName).uri, name: fileName, type: mimeType });
   },
 
-  async deleteMediaExcept(retainedFileNames) {
+  async deleteMedia(isMatch) {
     for (const file of getMediaDirectory().list()) {
-      if (!retainedFileNames.includes(file.name)) file.delete();
+      if (isMatch(file.name)) file.delete();
     }
   },
 };

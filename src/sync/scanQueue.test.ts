@@ -2,8 +2,8 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { buildQueuedScan } from '@test/factories';
 import { createCapturedFile, setPhoneOnline } from '@test/phone';
 import { launchSession } from '@test/testSession';
-import { getQueuedScans, useScanQueueStore } from '@/stores/scanQueueStore';
-import { enqueueScan } from './scanQueue';
+import { getQueuedScans, removeQueuedScans, useScanQueueStore } from '@/stores/scanQueueStore';
+import { discardLocalScan, enqueueScan } from './scanQueue';
 
 const QUEUE_KEY = useScanQueueStore.persist.getOptions().name;
 
@@ -48,4 +48,17 @@ it('replaces a queue whose saved value is not JSON', async () => {
 
   await launchSession();
   expect(getQueuedScans()).toMatchObject([{ id: scanId }]);
+});
+
+it("deletes a discarded scan's file and keeps the file of an uploaded scan", async () => {
+  const session = await launchSession();
+  const { mediaStorage } = session.services;
+  const uploadedScanId = await enqueuePhoto(session);
+  await removeQueuedScans(({ id }) => id === uploadedScanId);
+  const discardedScanId = await enqueuePhoto(session);
+
+  await discardLocalScan(mediaStorage, discardedScanId);
+
+  expect(mediaStorage.getMediaUri(`${discardedScanId}.jpg`)).toBeNull();
+  expect(mediaStorage.getMediaUri(`${uploadedScanId}.jpg`)).not.toBeNull();
 });

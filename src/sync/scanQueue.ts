@@ -1,3 +1,4 @@
+import { noop } from '@tanstack/react-query';
 import { randomUUID } from 'expo-crypto';
 import type { LocalMediaStorage } from '@/services/localMediaStorage';
 import {
@@ -31,9 +32,7 @@ export async function enqueueScan(
     await addQueuedScan(queuedScan);
     return queuedScan.id;
   } catch (cause) {
-    await Promise.allSettled([
-      discardQueuedScans(services.mediaStorage, ({ id }) => id === queuedScan.id),
-    ]);
+    await discardLocalScan(services.mediaStorage, queuedScan.id).catch(noop);
     throw new AppError('storage_full', `Could not store scan ${queuedScan.id}`, { cause });
   }
 }
@@ -45,7 +44,8 @@ export async function enqueueScan(
 export async function deleteUnqueuedMedia(mediaStorage: LocalMediaStorage): Promise<void> {
   // A queue that could not be read may refer to any of the files.
   if (!useScanQueueStore.persist.hasHydrated()) return;
-  await mediaStorage.deleteMediaExcept(getQueuedScans().map(getMediaFileName));
+  const queuedFileNames = getQueuedScans().map(getMediaFileName);
+  await mediaStorage.deleteMedia((fileName) => !queuedFileNames.includes(fileName));
 }
 
 export async function discardQueuedScans(
@@ -55,13 +55,24 @@ export async function discardQueuedScans(
   await Promise.all([removeQueuedScans(isMatch), deleteUnqueuedMedia(mediaStorage)]);
 }
 
+/** Deletes one scan's queue entry and file, where they exist. */
+export async function discardLocalScan(
+  mediaStorage: LocalMediaStorage,
+  scanId: string,
+): Promise<void> {
+  await Promise.all([
+    removeQueuedScans(({ id }) => id === scanId),
+    mediaStorage.deleteMedia((fileName) => fileName.startsWith(scanId)),
+  ]);
+}
+
 /** The server has the scan if only the upload's response was lost, so it is deleted there too. */
 export async function cancelQueuedScan(
   { userId, services }: SyncContext,
   scanId: string,
 ): Promise<void> {
   await Promise.all([
-    discardQueuedScans(services.mediaStorage, ({ id }) => id === scanId),
+    discardLocalScan(services.mediaStorage, scanId),
     addUnsyncedChange({ type: 'delete_scan', userId, scanId }),
   ]);
 }
