@@ -16,6 +16,6 @@ export function useStartScan(bikeId: string): ScanStarters {
     startSoundScan: (partId) =>
       isPro
         ? navigation.navigate('SoundScan', { bikeId, partId })
-        : navigation.navigate('Paywall', { reason: 'sound' }),
+        : navigation.navigate('Paywall', { reason: 'sound', nextSoundScan: { bikeId, partId } }),
   };
 }

@@ -34,7 +34,8 @@ export type RootStackParamList = {
   Guide: { scanId: string };
   ServiceRecordForm: { bikeId: string; partId: PartId; scanId?: string; recordId?: string };
 
-  Paywall: { reason: PaywallReason };
+  /** With `nextSoundScan`, a purchase continues to that scan instead of going back. */
+  Paywall: { reason: PaywallReason; nextSoundScan?: RootStackParamList['SoundScan'] };
 
   BatterySafety: undefined;
   /** `isReauthenticated` follows a link sign-in, which replaces the current password. */

@@ -1,5 +1,5 @@
 import { createMockBilling, ENTITLEMENT } from '@test/billing';
-import { buildUser } from '@test/factories';
+import { buildScan, buildServiceRecord, buildUser, getDateDaysAgo } from '@test/factories';
 import { selectOption } from '@test/forms';
 import { buildApiError, interceptApi, mockApi } from '@test/mockApi';
 import { setPhoneOnline } from '@test/phone';
@@ -51,6 +51,19 @@ it('returns to the previous screen when the server accepts the receipt', async (
 
   expect(await screen.findByText('Unlimited scans')).toBeOnTheScreen();
   expect(screen.queryByText('Wearline Pro')).not.toBeOnTheScreen();
+});
+
+it('continues to the sound scan of the area that the rider chose', async () => {
+  const scan = buildScan({ kind: 'audio', component: 'motor', createdAt: getDateDaysAgo(40) });
+  const record = buildServiceRecord({ component: 'motor' });
+  interceptApi().post('/subscription').reply(200, PRO_USER);
+  mockApi({ scans: [scan], serviceRecords: [record] });
+  await renderSignedInApp({ billing: createMockBilling() });
+  await pressButton(/^Motor noise/);
+
+  await pressPurchase();
+
+  expect(await screen.findByRole('radio', { name: 'Motor', checked: true })).toBeOnTheScreen();
 });
 
 it.each([

@@ -33,7 +33,7 @@ export function PaywallScreen({ navigation, route }: RootScreenProps<'Paywall'>)
   const plansQuery = usePlans();
   const checkout = useCheckout();
   const [selectedPlanId, setSelectedPlanId] = useState<string>();
-  useContinueWhenPro(reason);
+  useContinueWhenPro(route.params);
 
   const plans = sortAnnualFirst(plansQuery.data ?? []);
   const selectedPlan = plans.find(({ id }) => id === selectedPlanId) ?? plans.at(0);
