@@ -5,7 +5,6 @@ import { createDeviceServices } from '@/services/deviceServices';
 import { saveSession } from '@/stores/sessionStore';
 import { buildUser } from './factories';
 import { API_URL } from './mockApi';
-import { resetMemoryState } from './phone';
 
 /** Renders the whole app, with the phone's services, on whatever AsyncStorage holds. */
 export function renderApp(serviceOverrides: Partial<AppServices> = {}) {
@@ -14,13 +13,6 @@ export function renderApp(serviceOverrides: Partial<AppServices> = {}) {
 
 export async function renderSignedInApp(serviceOverrides: Partial<AppServices> = {}) {
   await saveSession({ token: 'test-token', user: buildUser() });
-  renderApp(serviceOverrides);
-}
-
-/** A cold start: memory is lost and AsyncStorage is kept. */
-export function restartApp(serviceOverrides: Partial<AppServices> = {}) {
-  screen.unmount();
-  resetMemoryState();
   renderApp(serviceOverrides);
 }
 

@@ -6,7 +6,7 @@ import { getMediaFileName } from '@/utils/scans';
 import { useActiveSession } from './useActiveSession';
 
 /** Accepted by both expo-image and expo-audio. */
-export interface MediaSource {
+interface MediaSource {
   uri: string;
   headers?: Record<string, string>;
   cacheKey?: string;

@@ -38,7 +38,7 @@ export interface QueryDefinition<Data> {
   queryFn: () => Promise<Data>;
 }
 
-export interface AccountQueries {
+interface AccountQueries {
   user: QueryDefinition<User>;
   bikes: QueryDefinition<Bike[]>;
   scanSummaries: QueryDefinition<ScanSummary[]>;

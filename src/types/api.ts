@@ -16,7 +16,6 @@ export type Guide = Schemas['Guide'];
 export type GuideStep = Schemas['GuideStep'];
 export type Issue = Schemas['Issue'];
 export type LinkAuthResponse = Schemas['LinkAuthResponse'];
-export type MeasurementInput = Schemas['MeasurementInput'];
 export type NoiseCondition = Schemas['NoiseCondition'];
 export type SafetyRisk = Schemas['SafetyRisk'];
 export type Scan = Schemas['Scan'];

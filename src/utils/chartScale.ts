@@ -26,7 +26,7 @@ export interface ChartScale {
   getY: (wearScore: number) => number;
 }
 
-export interface TimeTick {
+interface TimeTick {
   timeMs: number;
   label: string;
   anchor: 'start' | 'middle' | 'end';
@@ -80,7 +80,8 @@ function getDayTicks({ startMs, endMs }: TimeRange, maxTickCount: number): TimeT
   const days = eachDayOfInterval({ start: startMs, end: endMs }).filter(
     (day) => day.getTime() >= startMs,
   );
-  const step = Math.ceil(days.length / maxTickCount);
+  // A day's label is wider than a month's, so one fewer fits.
+  const step = Math.ceil(days.length / Math.max(maxTickCount - 1, 1));
   return days
     .filter((_day, index) => index % step === 0)
     .map((day) => ({ timeMs: day.getTime(), label: formatShortDay(day), anchor: 'middle' }));

@@ -25,7 +25,7 @@ import {
 } from './measurements';
 import { getPartFields } from './parts';
 
-export type Measurement = PartFields & MeasurementValues;
+type Measurement = PartFields & MeasurementValues;
 
 interface ParsedForm {
   /** Null unless `errors` is empty. */

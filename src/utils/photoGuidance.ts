@@ -1,6 +1,6 @@
 import type { Bike, Component } from '@/types/api';
 
-export interface PhotoGuidance {
+interface PhotoGuidance {
   /** How to take the photo, shown before the camera opens. */
   hint: string;
   /** One line, shown below the camera's frame. */

@@ -7,14 +7,14 @@ import { sortNewestFirst } from './sorting';
 
 export type TimelineEntry = ScanSummary | QueuedScan | ServiceRecord;
 
-export interface TimelineSection {
+interface TimelineSection {
   /** The start of the month in the phone's time zone, as an ISO timestamp. */
   key: string;
   data: TimelineEntry[];
 }
 
 /** An undefined field matches every value. */
-export interface HistoryFilter {
+interface HistoryFilter {
   bikeId?: string;
   partId?: PartId;
 }

@@ -16,7 +16,7 @@ export interface Trend {
   currentScans: DoneScanSummary[];
 }
 
-export interface WearChange {
+interface WearChange {
   scoreDifference: number;
   previousScan: DoneScanSummary;
 }

@@ -1,2 +1,2 @@
 export { BikeDiagram } from './BikeDiagram';
-export type { BikePartColors, BikePartId } from './bikeLayout';
+export type { BikePartColors } from './bikeLayout';
