@@ -70,11 +70,6 @@ export function ResultView({ header, scan }: ResultViewProps): ReactElement {
             <AppText>{scan.note}</AppText>
           </ResultSection>
         )}
-        {scan.modelName !== null && (
-          <AppText variant="caption" align="center">
-            AI model: {scan.modelName}
-          </AppText>
-        )}
       </ScrollContent>
     </Screen>
   );

@@ -32,6 +32,7 @@ export function SummaryCard({ scan }: { scan: DoneScan }): ReactElement {
           </View>
         </View>
         <AppText color={colors.textSecondary}>{scan.safetySummary}</AppText>
+        {scan.modelName !== null && <AppText variant="caption">AI model: {scan.modelName}</AppText>}
       </View>
     </Card>
   );
